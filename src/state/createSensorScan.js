@@ -80,7 +80,7 @@ export function createSensorScan({ sensorService, database, store, onKnownDevice
   const unsubscribeFunctions = [
     sensorService.subscribe("advertisement", handleAdvertisement),
     sensorService.subscribe("scanError", handleError),
-    sensorService.subscribe("bluetoothState", (bluetoothState) => bluetoothState !== "on" && endScan("failed")),
+    sensorService.subscribe("bluetoothState", (bluetoothState) => bluetoothState !== "on" && endScan("idle")),
   ];
 
   return {

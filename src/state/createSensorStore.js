@@ -27,11 +27,10 @@ export function createSensorStore({ sensorService, database }) {
     const scan = createSensorScan({ sensorService, database, store, onKnownDeviceFound: reconnectLastDevice });
 
     const unsubscribeFromBluetooth = sensorService.subscribe("bluetoothState", (bluetoothState) => {
-      const wasOff = getState().bluetoothState === "off";
-      setState({ bluetoothState });
-      if (wasOff && bluetoothState === "on") {
+      if (getState().bluetoothState === "off" && bluetoothState === "on") {
         reconnectLastDevice();
       }
+      setState({ bluetoothState });
     });
 
     return {

@@ -1,7 +1,7 @@
 import { FAKE_MULTIMETER } from "../../dev/fakeSensorDevices";
-import { saveLastSensorDevice } from "../../src/database/sensorDevices";
+import { sensorDataSets } from "../../dev/sampleData/sets/sensorDataSets";
 
 /** Stores `device` as the last used one, so that the next `renderApp(environment)` starts with it connected. */
-export function connectFakeSensor({ database }, device = FAKE_MULTIMETER) {
-  return database.write((connection) => saveLastSensorDevice(connection, device));
+export function connectFakeSensor(environment, device = FAKE_MULTIMETER) {
+  return sensorDataSets.connectedSensor(environment, { deviceId: device.id });
 }

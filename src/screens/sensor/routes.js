@@ -1,1 +1,3 @@
-export const sensorRoutes = {};
+import { SensorScreen } from "./SensorScreen";
+
+export const sensorRoutes = { Sensor: SensorScreen };

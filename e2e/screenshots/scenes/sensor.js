@@ -1,0 +1,65 @@
+const SCAN_TIMEOUT = { timeout: 30_000 };
+const RECONNECT_TIMEOUT = { timeout: 60_000 };
+
+export async function showConnection(app, captureState) {
+  await app.openScreen("Sensor");
+  await app.waitForText("SimBaro");
+  await captureState("sensor-list");
+
+  await app.pressButton("SimTherm Duo");
+  await app.pressButton(app.t("sensor:calibration.title"));
+  await app.waitForText(app.t("sensor:calibration.message"));
+  await captureState("sensor-calibration");
+
+  await app.pressButton("1");
+  await app.getControl("button", app.t("sensor:actions.disconnect")).waitFor();
+  await captureState("sensor-connected");
+
+  await app.controlSensor("setBattery", 9);
+  await app.pressButton("SimMeter");
+  await app.waitForText(app.t("sensor:lowBattery.title"));
+  await captureState("sensor-low-battery");
+
+  await app.pressButton(app.t("sensor:actions.showAll", { channelCount: 13 }));
+  await captureState("sensor-all-values");
+
+  await app.controlSensor("simulateDisconnect");
+  await app.pressButton("SimBaro");
+  await app.waitForText(app.t("sensor:failure.failed.message"));
+  await captureState("sensor-failed");
+}
+
+export async function showInterruption(app, captureState) {
+  await app.loadSampleData("connectedSensor", { deviceId: "fake-thermometer" });
+  await app.openScreen("Sensor");
+  await app.waitForText("SimBaro");
+  await captureState("sensor-connected-scanning");
+
+  await app.controlSensor("simulateDisconnect");
+  await app.waitForText(app.t("sensor:interruption.reconnecting"));
+  await captureState("sensor-reconnecting");
+
+  await app.waitForText(app.t("sensor:interruption.lost"), RECONNECT_TIMEOUT);
+  await captureState("sensor-lost");
+}
+
+export async function showUnreachableDevice(app, captureState) {
+  await app.controlSensor("simulateDisconnect");
+  await app.loadSampleData("connectedSensor");
+  await app.openScreen("Sensor");
+  await app.waitForText(app.t("sensor:connecting"));
+  await captureState("sensor-connecting");
+
+  await app.waitForText(app.t("sensor:connecting"), { ...RECONNECT_TIMEOUT, state: "hidden" });
+  await app.waitForText(app.t("sensor:scan.empty.title"), SCAN_TIMEOUT);
+  await captureState("sensor-nothing-found");
+}
+
+export async function showBluetoothProblems(app, captureState) {
+  await app.openScreen("Sensor");
+  for (const bluetoothState of ["off", "unauthorized", "locationOff", "unsupported"]) {
+    await app.controlSensor("setBluetoothState", bluetoothState);
+    await app.waitForText(app.t(`sensor:bluetooth.${bluetoothState}.title`));
+    await captureState(`sensor-bluetooth-${bluetoothState}`);
+  }
+}

@@ -1,0 +1,76 @@
+import { useTranslation } from "react-i18next";
+import { Card } from "../../components/Card";
+import { EmptyState } from "../../components/EmptyState";
+import { IconTile } from "../../components/IconTile";
+import { ListCard } from "../../components/ListCard";
+import { ListRow } from "../../components/ListRow";
+import { SectionHeader } from "../../components/SectionHeader";
+import { useSensorStore } from "../../state/AppContext";
+import { ArticleHint } from "./ArticleHint";
+import { NearbyDeviceRow } from "./NearbyDeviceRow";
+import { ScanProgress } from "./ScanProgress";
+
+function ScanNote({ noteId }) {
+  const { t } = useTranslation("sensor", { keyPrefix: `scan.${noteId}` });
+
+  return (
+    <ListCard>
+      <ListRow leading={<IconTile icon="bluetooth" />} title={t("title")} subtitle={t("message")} maxLineCount={4} />
+    </ListCard>
+  );
+}
+
+function ScanProblem({ problemId, illustration, action }) {
+  const { t } = useTranslation("sensor", { keyPrefix: `scan.${problemId}` });
+
+  return (
+    <Card className="p-0">
+      <EmptyState illustration={illustration} title={t("title")} message={t("message")} action={action} />
+    </Card>
+  );
+}
+
+function ScanResults() {
+  const { t } = useTranslation("sensor");
+  const scanStatus = useSensorStore((state) => state.scanStatus);
+  const nearbyDevices = useSensorStore((state) => state.nearbyDevices);
+  const currentDeviceId = useSensorStore((state) => state.device?.id);
+  const startScan = useSensorStore((state) => state.startScan);
+  const devices = nearbyDevices.filter((device) => device.id !== currentDeviceId);
+  const searchAction = {
+    label: t(scanStatus === "idle" ? "actions.search" : "actions.searchAgain"),
+    onPress: startScan,
+  };
+
+  if (scanStatus === "failed") {
+    return <ScanProblem problemId="failed" illustration="error" action={searchAction} />;
+  }
+  if (scanStatus === "finished" && devices.length === 0 && !currentDeviceId) {
+    return <ScanProblem problemId="empty" illustration="search" action={searchAction} />;
+  }
+  return (
+    <>
+      {scanStatus === "scanning" ? <ScanProgress /> : <SectionHeader title={t("scan.title")} action={searchAction} />}
+      {devices.length === 0 ? (
+        <ScanNote noteId={scanStatus} />
+      ) : (
+        <ListCard>
+          {devices.map((device) => (
+            <NearbyDeviceRow key={device.id} device={device} />
+          ))}
+        </ListCard>
+      )}
+    </>
+  );
+}
+
+export function NearbySection() {
+  const { t } = useTranslation("sensor");
+
+  return (
+    <>
+      <ScanResults />
+      <ArticleHint articleId="pairing" text={t("scan.help")} />
+    </>
+  );
+}
