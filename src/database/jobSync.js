@@ -1,0 +1,103 @@
+import { sortJobPoints } from "../domain/jobPointOrder";
+import { beginJobEdit, getEditableJob, refreshJobStatus } from "./jobLifeCycle";
+import { listBuildingPointCopies, storeTemplates } from "./jobPointCopies";
+import { getColumnName } from "./rowMapping";
+
+function listUnmeasuredJobPoints(connection, jobId) {
+  return connection.getAll(
+    `SELECT *,
+       EXISTS (SELECT 1 FROM photos WHERE job_point_id = job_points.id)
+         OR EXISTS (SELECT 1 FROM notes WHERE job_point_id = job_points.id) AS is_annotated
+     FROM job_points
+     WHERE job_id = ? AND status = 'pending' AND NOT EXISTS (SELECT 1 FROM attempts WHERE job_point_id = job_points.id)`,
+    [jobId],
+  );
+}
+
+function differsFromCopy(jobPoint, pointCopy) {
+  const storedValues = Object.keys(pointCopy).map((fieldName) => jobPoint[fieldName]);
+  return JSON.stringify(storedValues) !== JSON.stringify(Object.values(pointCopy));
+}
+
+async function updatePointCopies(connection, updates) {
+  if (updates.length === 0) {
+    return;
+  }
+  const pointCopies = updates.map((update) => update.pointCopy);
+  const assignments = Object.keys(pointCopies[0]).map(
+    (fieldName) => `${getColumnName(fieldName)} = updates.value ->> '$.pointCopy.${fieldName}'`,
+  );
+  await storeTemplates(connection, pointCopies);
+  await connection.run(
+    `UPDATE job_points SET ${assignments.join(", ")}
+     FROM json_each(?) AS updates WHERE job_points.id = updates.value ->> '$.jobPointId'`,
+    [updates],
+  );
+}
+
+async function syncJobContent(connection, job, { customerId, copiesByPointId }) {
+  const updates = [];
+  const removedIds = [];
+  for (const jobPoint of await listUnmeasuredJobPoints(connection, job.id)) {
+    const pointCopy = copiesByPointId.get(jobPoint.pointId);
+    if (pointCopy && differsFromCopy(jobPoint, pointCopy)) {
+      updates.push({ jobPointId: jobPoint.id, pointCopy });
+    } else if (!pointCopy && !jobPoint.isAnnotated) {
+      removedIds.push(jobPoint.id);
+    }
+  }
+  if (updates.length === 0 && removedIds.length === 0 && job.customerId === customerId) {
+    return;
+  }
+  await beginJobEdit(connection, job.id);
+  await connection.updateRow("jobs", job.id, { customerId });
+  await updatePointCopies(connection, updates);
+  await connection.run("DELETE FROM job_points WHERE id IN (SELECT value FROM json_each(?))", [removedIds]);
+  await refreshJobStatus(connection, job.id);
+}
+
+async function listIdsInSiblingOrder(connection, tableName, buildingId) {
+  const rows = await connection.getAll(`SELECT id FROM ${tableName} WHERE building_id = ? ORDER BY sort_index, id`, [
+    buildingId,
+  ]);
+  return rows.map((row) => row.id);
+}
+
+/** Renumbers the `sort_index` of the job's points in tree order. */
+export async function refreshJobPointOrder(connection, jobId) {
+  const { buildingId } = await getEditableJob(connection, jobId);
+  const jobPoints = await connection.getAll(
+    "SELECT id, point_id, location_path FROM job_points WHERE job_id = ? ORDER BY sort_index",
+    [jobId],
+  );
+  const sortedPoints = sortJobPoints(jobPoints, {
+    nodeIds: await listIdsInSiblingOrder(connection, "structure_nodes", buildingId),
+    pointIds: await listIdsInSiblingOrder(connection, "measuring_points", buildingId),
+  });
+  await connection.run(
+    `UPDATE job_points SET sort_index = sorted.key
+     FROM json_each(?) AS sorted WHERE job_points.id = sorted.value AND sort_index != sorted.key`,
+    [sortedPoints.map((jobPoint) => jobPoint.id)],
+  );
+}
+
+/**
+ * Applies the building's current state to its unfinished jobs. Pending points without an attempt take the edits, and
+ * leave the job when their point is archived, unless they have a photo or a note. All other points keep their copy.
+ */
+export async function syncOpenJobs(connection, buildingId) {
+  const jobs = await connection.getAll(
+    "SELECT id, customer_id FROM jobs WHERE building_id = ? AND status IN ('draft', 'in_progress', 'signing')",
+    [buildingId],
+  );
+  if (jobs.length === 0) {
+    return;
+  }
+  const { customerId } = await connection.getFirst("SELECT customer_id FROM buildings WHERE id = ?", [buildingId]);
+  const pointCopies = await listBuildingPointCopies(connection, buildingId);
+  const copiesByPointId = new Map(pointCopies.map((pointCopy) => [pointCopy.pointId, pointCopy]));
+  for (const job of jobs) {
+    await syncJobContent(connection, job, { customerId, copiesByPointId });
+    await refreshJobPointOrder(connection, job.id);
+  }
+}
