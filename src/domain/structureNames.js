@@ -1,0 +1,51 @@
+const LAST_NUMBER_PATTERN = /(\d+)((?:st|nd|rd|th)\b)?(?=\D*$)/;
+const TRAILING_LETTER_PATTERN = /(^|\s)[A-Y]$/;
+const ORDINAL_SUFFIXES = { 1: "st", 2: "nd", 3: "rd" };
+// Longer digit sequences are identifiers, such as meter numbers, and may exceed the safe integer range.
+const MAX_DIGIT_COUNT = 6;
+
+function getOrdinalSuffix(number) {
+  const isTeen = Math.floor(number / 10) % 10 === 1;
+  return (!isTeen && ORDINAL_SUFFIXES[number % 10]) || "th";
+}
+
+/** Returns the last number in `name`, or null. */
+export function getNameNumber(name) {
+  const digits = LAST_NUMBER_PATTERN.exec(name)?.[1];
+  return digits && digits.length <= MAX_DIGIT_COUNT ? Number(digits) : null;
+}
+
+/** Replaces the last number in `name`. Leading zeros are kept, and an English ordinal suffix is adapted. */
+export function replaceNameNumber(name, number) {
+  return name.replace(LAST_NUMBER_PATTERN, (_, digits, suffix) => {
+    const numberText = String(number).padStart(digits.length, "0");
+    return suffix ? numberText + getOrdinalSuffix(number) : numberText;
+  });
+}
+
+function incrementName(name) {
+  if (TRAILING_LETTER_PATTERN.test(name)) {
+    return name.slice(0, -1) + String.fromCharCode(name.charCodeAt(name.length - 1) + 1);
+  }
+  const number = getNameNumber(name);
+  return number === null ? `${name} 2` : replaceNameNumber(name, number + 1);
+}
+
+/** Returns the first successor of `name` that is not in the Set `usedNames`: "Flat 9", "Block B", "Kitchen 2". */
+export function getNextName(name, usedNames) {
+  let nextName = incrementName(name);
+  while (usedNames.has(nextName)) {
+    nextName = incrementName(nextName);
+  }
+  return nextName;
+}
+
+export function getFloorName(floorNumber, { t }) {
+  return floorNumber === 0
+    ? t("buildings:defaultName.groundFloor")
+    : replaceNameNumber(t("buildings:defaultName.floor"), floorNumber);
+}
+
+export function collectNames(items) {
+  return new Set(items.map((item) => item.name));
+}
