@@ -1,7 +1,9 @@
 import { roundToPrecision } from "../domain/decimals";
+import { MAX_SAMPLE_COUNT } from "./stepFlow";
 
 const AIR_OXYGEN_PERCENT = 21;
 const MAX_FLUE_GAS_OXYGEN_PERCENT = 18;
+const MIN_FRESH_AIR_OXYGEN_PERCENT = 20;
 
 function isFlueGas(oxygenPercent) {
   return roundToPrecision(oxygenPercent, 1) <= MAX_FLUE_GAS_OXYGEN_PERCENT;
@@ -22,6 +24,11 @@ function calculateUndilutedCarbonMonoxide({ carbonMonoxidePpm, oxygenPercent }) 
     return null;
   }
   return (carbonMonoxidePpm * AIR_OXYGEN_PERCENT) / (AIR_OXYGEN_PERCENT - oxygenPercent);
+}
+
+/** A `baselinePercent` taken in flue gas would hide any fall. */
+function calculateOxygenFall({ baselinePercent, oxygenPercent }) {
+  return roundToPrecision(baselinePercent, 1) >= MIN_FRESH_AIR_OXYGEN_PERCENT ? baselinePercent - oxygenPercent : null;
 }
 
 /** Swapped hoses or a stopped fan give a `pressureDrop` of zero or less, which would pass any maximum. */
@@ -60,14 +67,21 @@ function calculateAirTestSec({ volumeLitres }) {
   return (120 + 20 * Math.floor(volumeLitres / 100)) * 60;
 }
 
+/** Returns the shortest interval of whole seconds with which `durationSec` stays within the sample limit. */
+function calculateSampleIntervalMs({ durationSec }) {
+  return (Math.floor(durationSec / (MAX_SAMPLE_COUNT - 1)) + 1) * 1000;
+}
+
 const FORMULAS = {
   calculateAirStabilisationSec,
   calculateAirTestSec,
   calculateDifference,
   calculateFlueGasLoss,
   calculateLowerBound,
+  calculateOxygenFall,
   calculatePreChargeBar,
   calculateProduct,
+  calculateSampleIntervalMs,
   calculateUndilutedCarbonMonoxide,
   calculateUpperBound,
   validatePressureDrop,
