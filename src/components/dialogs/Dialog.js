@@ -1,0 +1,91 @@
+import { BlurView } from "expo-blur";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { mergeClasses } from "../../utils/mergeClasses";
+import { AppText } from "../AppText";
+import { EntranceView } from "../EntranceView";
+import { IconTile } from "../IconTile";
+import { useHardwareBack } from "../useHardwareBack";
+
+const styles = StyleSheet.create({
+  keyboardArea: { flex: 1 },
+  card: { width: "100%", maxWidth: 440, flexShrink: 1 },
+  listCard: { width: "100%", maxWidth: 520, flex: 1, maxHeight: 760 },
+});
+
+function DialogHeader({ icon, tone, color, title, message }) {
+  return (
+    <View className="items-center gap-2 px-2 pb-2 pt-2.5">
+      {icon && <IconTile icon={icon} tone={tone} color={color} size={60} />}
+      <AppText
+        role="heading"
+        variant="heading"
+        numberOfLines={4}
+        className="w-full text-center text-[24px] leading-[30px]"
+      >
+        {title}
+      </AppText>
+      {message ? (
+        <AppText tone="secondary" className="w-full text-center">
+          {message}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+/**
+ * A rounded card over a blurred backdrop that fills its parent. It is a plain view, because iOS cannot present one
+ * Modal while it dismisses another. `children` scroll above the fixed `footer`; with `hasList` the card takes the full
+ * height and `children` scroll by themselves. Without `onDismiss`, the user must choose one of its actions.
+ */
+export function Dialog({ onDismiss, hasList = false, footer, children, ...headerProps }) {
+  const insets = useSafeAreaInsets();
+  useHardwareBack(onDismiss);
+
+  const content = (
+    <View className={mergeClasses("gap-2.5 p-3.5", hasList && "flex-1", footer && "pb-0")}>
+      <DialogHeader {...headerProps} />
+      {children}
+    </View>
+  );
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={headerProps.title}
+      className="absolute inset-0"
+      onAccessibilityEscape={onDismiss}
+    >
+      <BlurView intensity={50} tint="dark" style={StyleSheet.absoluteFill} />
+      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+        <View
+          className="flex-1 items-center justify-center bg-black/30 px-2.5"
+          style={{ paddingTop: insets.top + 12, paddingBottom: insets.bottom + 12 }}
+        >
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            className="absolute inset-0"
+            onPress={() => onDismiss?.()}
+          />
+          <EntranceView fromScale={0.94} style={hasList ? styles.listCard : styles.card}>
+            <View className="shrink grow overflow-hidden rounded-panel border border-white/15 bg-dialog">
+              {hasList ? (
+                content
+              ) : (
+                <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+                  {content}
+                </ScrollView>
+              )}
+              {footer ? <View className="gap-2.5 p-3.5 pt-3">{footer}</View> : null}
+            </View>
+          </EntranceView>
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { createContext, use, useState } from "react";
+import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useTheme } from "../../theme/ThemeScope";
+import { GUTTER_PT } from "../../theme/tokens";
+import { RadialGlow } from "../RadialGlow";
+import { BottomDock, DOCK_MARGIN_PT, useDockBottomMargin } from "./BottomDock";
+import { FloatingPanel } from "./FloatingPanel";
+
+export const COLUMN_CLASSES = "w-full max-w-column self-center px-4";
+
+const FOOTER_STYLE = { position: "absolute", left: 0, right: 0, bottom: 0 };
+
+const BottomPaddingContext = createContext(0);
+
+/** Returns the padding with which scrolling content clears the footer, the tab bar and the home indicator. */
+export function useContentBottomPadding() {
+  return use(BottomPaddingContext);
+}
+
+function BackgroundWash() {
+  const { colors } = useTheme();
+
+  return (
+    <View className="pointer-events-none absolute inset-x-0 top-0 h-[460px]">
+      <RadialGlow color={colors.washBlue} opacity={1} centerX={0} centerY={0} radius={95} />
+      <RadialGlow color={colors.washViolet} opacity={1} centerX={100} centerY={8} radius={85} />
+    </View>
+  );
+}
+
+/** The background, safe areas, header and floating footer of a screen. The footer stays above the keyboard. */
+export function ScreenFrame({ header, footer, reservedHeight = 0, children }) {
+  const insets = useSafeAreaInsets();
+  const bottomMargin = useDockBottomMargin();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const coveredHeight = footer ? footerHeight : reservedHeight + bottomMargin;
+
+  return (
+    <View className="flex-1 bg-background">
+      <BackgroundWash />
+      <View className="flex-1" style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
+        <View className={COLUMN_CLASSES}>{header}</View>
+        <BottomPaddingContext value={coveredHeight + GUTTER_PT}>{children}</BottomPaddingContext>
+      </View>
+      {footer ? (
+        <KeyboardStickyView style={FOOTER_STYLE} offset={{ opened: bottomMargin - DOCK_MARGIN_PT }}>
+          <BottomDock onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            <FloatingPanel>{footer}</FloatingPanel>
+          </BottomDock>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
