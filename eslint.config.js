@@ -15,7 +15,7 @@ const ALLOWED_IMPORTS = {
   help: BASE_LAYERS,
   procedures: BASE_LAYERS,
   sensors: BASE_LAYERS,
-  services: BASE_LAYERS,
+  services: [...BASE_LAYERS, "sensors"],
   components: [...BASE_LAYERS, "theme"],
   database: DATA_LAYERS,
   recording: DATA_LAYERS,
