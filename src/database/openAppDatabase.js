@@ -11,6 +11,7 @@ export async function openAppDatabase({ openDatabase, createId, fileStorage }) {
   const sqliteDatabase = await openDatabase();
   const connection = createConnection(sqliteDatabase);
   const enqueue = createTaskQueue();
+  const writeListeners = [];
 
   try {
     await migrateDatabase(connection);
@@ -20,7 +21,7 @@ export async function openAppDatabase({ openDatabase, createId, fileStorage }) {
     throw error;
   }
 
-  async function commitOperation(operation) {
+  async function commitOperation(operation, { isSilent = false } = {}) {
     const obsoletePaths = [];
     const removeFileAfterCommit = (path) => obsoletePaths.push(path);
     const result = await runTransaction(connection, () =>
@@ -28,14 +29,21 @@ export async function openAppDatabase({ openDatabase, createId, fileStorage }) {
     );
     // The transaction is committed, so a file that cannot be removed must not make the write appear failed.
     await Promise.allSettled(obsoletePaths.map((path) => fileStorage.remove(path)));
+    if (!isSilent) {
+      writeListeners.forEach((listener) => listener());
+    }
     return result;
   }
 
   return {
     /** Runs `operation(connection)` without a transaction. */
     read: (operation) => enqueue(() => operation(connection)),
-    /** Runs `operation(connection)` in a transaction; `connection` also has `createId` and `removeFileAfterCommit`. */
-    write: (operation) => enqueue(() => commitOperation(operation)),
+    /**
+     * Runs `operation(connection)` in a transaction; `connection` also has `createId` and `removeFileAfterCommit`.
+     * A frequent write that no query shows, such as a sample flush, passes `{ isSilent: true }` to skip the listeners.
+     */
+    write: (operation, options) => enqueue(() => commitOperation(operation, options)),
+    subscribeToWrites: (listener) => writeListeners.push(listener),
     close: () => enqueue(() => sqliteDatabase.closeAsync()),
   };
 }
