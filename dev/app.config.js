@@ -1,0 +1,10 @@
+const { name, slug, version, userInterfaceStyle } = require("../app.config");
+
+module.exports = {
+  name,
+  slug,
+  version,
+  userInterfaceStyle,
+  platforms: ["ios", "android", "web"],
+  web: { output: "single", favicon: "../assets/splash-icon.png" },
+};

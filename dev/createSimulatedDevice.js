@@ -1,0 +1,16 @@
+import { createStore } from "zustand/vanilla";
+
+export const AMPLE_FREE_BYTE_COUNT = 64e9;
+
+/** The conditions of the phone that the stand-ins report. The control panel and the tests change them. */
+export function createSimulatedDevice() {
+  return createStore(() => ({
+    freeByteCount: AMPLE_FREE_BYTE_COUNT,
+    cameraPermission: "granted",
+    libraryPermission: "granted",
+    isSharingAvailable: true,
+    isPrintingFailing: false,
+    isReadingFailing: false,
+    isWritingFailing: false,
+  }));
+}

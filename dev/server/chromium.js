@@ -1,0 +1,19 @@
+const { chromium } = require("playwright-core");
+const which = require("which");
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+function findExecutable() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error(`CHROMIUM_PATH is not set, and PATH has none of: ${EXECUTABLE_NAMES.join(", ")}`);
+  }
+  return executablePath;
+}
+
+function launchChromium() {
+  return chromium.launch({ executablePath: findExecutable(), args: ["--disable-gpu", "--disable-quic"] });
+}
+
+module.exports = { launchChromium };
