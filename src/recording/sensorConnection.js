@@ -40,7 +40,7 @@ export function createSensorConnection({ sensorService, database, store, liveRea
   let isRetrying = false;
 
   // The stored device only serves later connections, so a full disk must not end the current one.
-  const writeOptionally = (operation) => database.write(operation).catch(() => {});
+  const writeOptionally = (operation) => database.write(operation, { isSilent: true }).catch(() => {});
   const hasStatus = (...statuses) => statuses.includes(getState().connectionStatus);
 
   function stopRetrying() {
