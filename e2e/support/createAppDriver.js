@@ -1,0 +1,57 @@
+import { createTranslator } from "./createTranslator.js";
+
+/** The actions with which end-to-end tests, screenshots and benchmarks operate the app in `page`. */
+export function createAppDriver(page, locale) {
+  const consoleErrors = [];
+  page.on("console", (message) => message.type() === "error" && consoleErrors.push(message.text()));
+  page.on("pageerror", (error) => consoleErrors.push(error.stack ?? error.message));
+
+  const getControl = (role, name) => page.getByRole(role, { name }).first();
+  const getText = (text) => page.getByText(text).filter({ visible: true }).first();
+  const waitUntilStarted = () => page.getByRole("tablist").waitFor();
+
+  /** Calls `environment[objectName][functionName]` of dev/createDevEnvironment.js inside the page. */
+  function callEnvironment(objectName, functionName, parameters) {
+    return page.evaluate(
+      async (call) => (await globalThis.devEnvironment)[call.objectName][call.functionName](...call.parameters),
+      { objectName, functionName, parameters },
+    );
+  }
+
+  async function loadSampleData(...parameters) {
+    const result = await page.evaluate(
+      async (values) => (await globalThis.devEnvironment).loadSampleData(...values),
+      parameters,
+    );
+    await waitUntilStarted();
+    return result;
+  }
+
+  /** Clicks the control with exactly this accessible name, or else the first one whose name contains it. */
+  async function pressControl(role, name) {
+    await getControl(role, name).waitFor();
+    const exactMatches = page.getByRole(role, { name, exact: true });
+    await ((await exactMatches.count()) > 0 ? exactMatches.first() : getControl(role, name)).click();
+  }
+
+  return {
+    page,
+    language: locale.split("-")[0],
+    t: createTranslator(locale),
+    consoleErrors,
+    getControl,
+    getText,
+    waitUntilStarted,
+    loadSampleData,
+    pressControl,
+    pressButton: (name) => pressControl("button", name),
+    enterText: (label, text) => getControl("textbox", label).fill(text),
+    waitForText: (text, options) => getText(text).waitFor(options),
+    openScreen: (routeName, params) => callEnvironment("navigationRef", "navigate", [routeName, params]),
+    openTab: (name) =>
+      callEnvironment("navigationRef", "reset", [{ routes: [{ name: "Tabs", params: { screen: name } }] }]),
+    controlSensor: (functionName, ...parameters) => callEnvironment("fakeSensor", functionName, parameters),
+    setConditions: (conditions) => callEnvironment("simulatedDevice", "setState", [conditions]),
+    close: () => page.close(),
+  };
+}
