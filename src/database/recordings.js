@@ -79,6 +79,14 @@ export async function finishRecording(connection, recordingId, { isPartial }) {
   await connection.updateRow("recordings", recordingId, { statistics, isPartial, finishedAt: getTimestamp() });
 }
 
+/** Finishes the interrupted recordings of an attempt as partial. */
+export async function finishOpenRecordings(connection, attemptId) {
+  const recordings = await listRecordings(connection, attemptId);
+  for (const recording of recordings.filter(({ finishedAt }) => !finishedAt)) {
+    await finishRecording(connection, recording.id, { isPartial: true });
+  }
+}
+
 /** Stores a single reading, or a run whose samples are all known, and returns its id. */
 export async function saveCompletedRecording(connection, { samples, gaps, isPartial = false, ...fields }) {
   const recordingId = await createRecording(connection, fields);
