@@ -1,5 +1,5 @@
 import { compareNames } from "../domain/text";
-import { getTimestamp } from "./getTimestamp";
+import { syncOpenJobs } from "./jobSync";
 import { saveRecord } from "./saveRecord";
 
 const SELECT_BUILDINGS = `
@@ -25,19 +25,9 @@ export async function getBuilding(connection, buildingId) {
   return building;
 }
 
-// A job that has a signature stays with the customer for whom it was signed.
-function reassignUnsignedJobs(connection, buildingId, customerId) {
-  return connection.run(
-    `UPDATE jobs SET customer_id = ?, updated_at = ?
-     WHERE building_id = ? AND status != 'finished' AND NOT EXISTS (SELECT 1 FROM signatures WHERE job_id = jobs.id)`,
-    [customerId, getTimestamp(), buildingId],
-  );
-}
-
 /** Creates a building, or updates the one with `id`. Returns the id. */
 export async function saveBuilding(connection, { id, customerId, name, address, notes }) {
-  if (id && (await getBuilding(connection, id)).customerId !== customerId) {
-    await reassignUnsignedJobs(connection, id, customerId);
-  }
-  return saveRecord(connection, "buildings", { id, customerId, name, address, notes });
+  const buildingId = await saveRecord(connection, "buildings", { id, customerId, name, address, notes });
+  await syncOpenJobs(connection, buildingId);
+  return buildingId;
 }

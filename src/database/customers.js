@@ -4,10 +4,12 @@ import { archiveRecords, purgeArchivedRecords } from "./archivedRecords";
 import { saveRecord } from "./saveRecord";
 
 const SELECT_CUSTOMERS = `
-  SELECT *, (SELECT COUNT(*) FROM buildings WHERE customer_id = customers.id AND is_archived = 0) AS building_count
+  SELECT *,
+    (SELECT COUNT(*) FROM buildings WHERE customer_id = customers.id AND is_archived = 0) AS building_count,
+    (SELECT GROUP_CONCAT(name, ' ') FROM contact_persons WHERE customer_id = customers.id) AS contact_names
   FROM customers`;
 
-/** Returns the customers in natural order, each with `buildingCount`. */
+/** Returns the customers in natural order, each with `buildingCount` and, for searching, `contactNames`. */
 export async function listCustomers(connection, { includeArchived = false } = {}) {
   const customers = await connection.getAll(`${SELECT_CUSTOMERS} WHERE ? OR is_archived = 0`, [includeArchived]);
   return customers.sort((first, second) => compareNames(first.name, second.name));

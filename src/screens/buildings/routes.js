@@ -1,1 +1,4 @@
-export const buildingsRoutes = {};
+import { BuildingEditorScreen } from "./BuildingEditorScreen";
+import { BuildingsScreen } from "./BuildingsScreen";
+
+export const buildingsRoutes = { Buildings: BuildingsScreen, BuildingEditor: BuildingEditorScreen };

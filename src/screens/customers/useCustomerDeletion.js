@@ -1,0 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
+import { useDialogs } from "../../components/dialogs/useDialogs";
+import { deleteCustomer } from "../../database/customers";
+import { useLocalizer } from "../../locales/useLocalizer";
+import { useDatabaseMutation } from "../../state/useAction";
+
+/** Returns a function that asks, deletes `customer` and leaves the screen, or explains why that is not possible. */
+export function useCustomerDeletion(customer, jobCount) {
+  const { t } = useLocalizer();
+  const navigation = useNavigation();
+  const { confirmAction, showNotice } = useDialogs();
+  const deletion = useDatabaseMutation(deleteCustomer, { onSuccess: () => navigation.goBack() });
+
+  const explainRefusal = () =>
+    showNotice({
+      icon: "business",
+      tone: "warningMark",
+      title: t("customers:delete.blockedTitle"),
+      message: t("customers:delete.blockedMessage", { count: customer.buildingCount }),
+    });
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirmAction({
+      icon: "trash",
+      tone: "fail",
+      title: t("customers:delete.title", { name: customer.name }),
+      message: jobCount > 0 ? t("customers:delete.jobsKept", { count: jobCount }) : t("customers:delete.message"),
+      confirmLabel: t("common:actions.delete"),
+    });
+    if (isConfirmed) {
+      await deletion.run(customer.id);
+    }
+  }
+
+  return customer.buildingCount > 0 ? explainRefusal : confirmDeletion;
+}

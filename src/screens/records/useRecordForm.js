@@ -1,0 +1,23 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+import { useDatabaseMutation } from "../../state/useAction";
+
+/**
+ * @typedef {object} FormDefinition
+ * @property {object} schema A zod schema.
+ * @property {object} defaultValues
+ * @property {(connection: object, values: object) => Promise<*>} saveValues Stores the parsed values.
+ */
+
+/** Runs a FormDefinition. `onSaved` receives the result of `saveValues`; a failed save keeps the input. */
+export function useRecordForm({ schema, defaultValues, saveValues }, onSaved) {
+  const form = useForm({ defaultValues, resolver: zodResolver(schema) });
+  const mutation = useDatabaseMutation(saveValues, { onSuccess: onSaved });
+
+  return {
+    form,
+    isDirty: form.formState.isDirty,
+    isSaving: mutation.isRunning,
+    submitForm: form.handleSubmit((values) => mutation.run(values)),
+  };
+}
