@@ -80,16 +80,15 @@ export function createSensorConnection({ sensorService, database, store, liveRea
       return;
     }
     const attemptId = ++currentAttemptId;
+    const isCurrent = () => attemptId === currentAttemptId;
     try {
-      const [device, storedDevice] = await Promise.all([
-        link.open(targetDevice),
-        database.read((connection) => getSensorDevice(connection, targetDevice.id)),
-      ]);
-      if (attemptId === currentAttemptId) {
+      const storedDevice = await database.read((connection) => getSensorDevice(connection, targetDevice.id));
+      const device = isCurrent() ? await link.open(targetDevice) : null;
+      if (isCurrent()) {
         await handleOpen({ ...device, calibrationDate: storedDevice?.calibrationDate ?? null });
       }
     } catch (error) {
-      if (attemptId === currentAttemptId) {
+      if (isCurrent()) {
         handleFailure(error);
       }
     }

@@ -65,6 +65,18 @@ describe("connect", () => {
     expect(getState()).toMatchObject({ connectionStatus: "failed", failureReason: "failed" });
   });
 
+  test("retries a failed device that a later scan no longer lists", async () => {
+    const { radio, connectDevice, getState } = await createBluetoothEnvironment();
+    radio.failNextConnect(createBleError(BleErrorCode.DeviceConnectionFailed));
+    await connectDevice();
+    getState().startScan();
+
+    getState().connect(STORED_DEVICE.id);
+    await jest.advanceTimersByTimeAsync(500);
+
+    expect(getState().connectionStatus).toBe("connected");
+  });
+
   test("refuses a device without a known characteristic", async () => {
     const uvIndex = createSigCharacteristic("181a", "2a76", { hex: "03" });
 

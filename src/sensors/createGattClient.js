@@ -97,10 +97,13 @@ export function createGattClient(manager, deviceId, onDisconnect) {
       throw new SensorError(`Device ${deviceId} does not notify characteristic ${uuid}`, { reason: "incompatible" });
     }
     const subscription = manager.monitorCharacteristicForDevice(deviceId, serviceUuid, uuid, (error, result) => {
-      if (!error && !closePromise) {
+      if (closePromise || error?.errorCode === BleErrorCode.OperationCancelled) {
+        return;
+      }
+      if (error) {
+        verifyDisconnect();
+      } else {
         onValue(decodeValue(result));
-      } else if (error?.errorCode !== BleErrorCode.OperationCancelled) {
-        reportDisconnect();
       }
     });
     cleanupFunctions.push(() => subscription.remove());

@@ -42,11 +42,12 @@ export function createSensorStore({ sensorService, database }) {
       startScan: scan.startScan,
       stopScan: scan.stopScan,
 
-      /** Connects to one of `nearbyDevices`, in place of the current device. */
+      /** Connects to one of `nearbyDevices` or to `targetDevice`, in place of the current device. */
       connect(deviceId) {
         scan.stopScan();
-        const nearbyDevice = getState().nearbyDevices.find((device) => device.id === deviceId);
-        return sensorConnection.connect({ ...nearbyDevice, id: deviceId });
+        const { nearbyDevices, targetDevice } = getState();
+        const knownDevice = [...nearbyDevices, targetDevice].find((device) => device?.id === deviceId);
+        return sensorConnection.connect({ ...knownDevice, id: deviceId });
       },
 
       /** Ends the connection or the attempt. The device no longer reconnects automatically. */

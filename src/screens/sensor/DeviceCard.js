@@ -18,9 +18,9 @@ function DeviceHeader({ connectionStatus }) {
   const details = joinParts([model !== name && model, serialNumber && t("device.serial", { serialNumber })]);
 
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-2">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-1 gap-y-2">
       <View className="shrink">
-        <AppText role="heading" variant="heading" numberOfLines={2} className="text-[20px] leading-[26px]">
+        <AppText role="heading" variant="heading" numberOfLines={2} className="text-[19px] leading-[25px]">
           {name}
         </AppText>
         {details ? <AppText variant="caption">{details}</AppText> : null}
@@ -71,8 +71,8 @@ export function DeviceCard() {
 
   return (
     <ThemeScope scheme="dark">
-      <View className="gap-3 overflow-hidden rounded-card bg-surface p-4">
-        <RadialGlow color={device ? getDeviceColor(device) : colors.accentFill} opacity={0.26} radius={90} />
+      <View className="gap-3 overflow-hidden rounded-card border border-white/10 bg-background p-4">
+        <RadialGlow color={device ? getDeviceColor(device) : colors.accentFill} opacity={0.3} radius={100} />
         <DeviceHeader connectionStatus={connectionStatus} />
         {device ? <LiveValues key={device.id} channels={device.channels} /> : <ConnectingHint />}
         {connectionStatus === "lost" && <ReconnectButton />}

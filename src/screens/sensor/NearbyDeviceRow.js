@@ -27,11 +27,12 @@ function SignalBars({ signalLevel }) {
   );
 }
 
-export function NearbyDeviceRow({ device }) {
+/** With `isNameAmbiguous`, the serial number tells the device from another one of its kind. */
+export function NearbyDeviceRow({ device, isNameAmbiguous }) {
   const { t } = useTranslation("sensor");
   const connect = useSensorStore((state) => state.connect);
   const { id, name, kind, serialNumber, signalLevel, battery } = device;
-  const details = [t(`kind.${kind}`), serialNumber && t("device.serial", { serialNumber })];
+  const details = [t(`kind.${kind}`), isNameAmbiguous && serialNumber && t("device.serial", { serialNumber })];
   const levels = [t("device.signal", { signalLevel }), battery !== null && t("device.battery", { battery })];
 
   const indicators = (

@@ -6,6 +6,7 @@ import { ListCard } from "../../components/ListCard";
 import { ListRow } from "../../components/ListRow";
 import { SectionHeader } from "../../components/SectionHeader";
 import { useSensorStore } from "../../state/AppContext";
+import { groupItems } from "../../utils/collections";
 import { ArticleHint } from "./ArticleHint";
 import { NearbyDeviceRow } from "./NearbyDeviceRow";
 import { ScanProgress } from "./ScanProgress";
@@ -37,6 +38,7 @@ function ScanResults() {
   const currentDeviceId = useSensorStore((state) => state.device?.id);
   const startScan = useSensorStore((state) => state.startScan);
   const devices = nearbyDevices.filter((device) => device.id !== currentDeviceId);
+  const devicesByName = groupItems(nearbyDevices, (device) => device.name);
   const searchAction = {
     label: t(scanStatus === "idle" ? "actions.search" : "actions.searchAgain"),
     onPress: startScan,
@@ -56,7 +58,11 @@ function ScanResults() {
       ) : (
         <ListCard>
           {devices.map((device) => (
-            <NearbyDeviceRow key={device.id} device={device} />
+            <NearbyDeviceRow
+              key={device.id}
+              device={device}
+              isNameAmbiguous={devicesByName.get(device.name).length > 1}
+            />
           ))}
         </ListCard>
       )}

@@ -27,7 +27,8 @@ const CHANNELS = [
   { id: "CO2", measurand: "carbon_dioxide", resolution: 0.1, unitFactors: PERCENT_FACTORS },
   { id: "CO_Dil", measurand: "carbon_monoxide", resolution: 1, unitFactors: PPM_FACTORS },
   { id: "CO_Norm", measurand: "undiluted_carbon_monoxide", resolution: 1, unitFactors: PPM_FACTORS },
-  { id: "P_Draft", measurand: "differential_pressure", resolution: 0.1, unitFactors: PASCAL_FACTORS },
+  // 1 Pa is a precaution: the instrument's unit can change at any time, and two decimals of a mbar are 1 Pa.
+  { id: "P_Draft", measurand: "differential_pressure", resolution: 1, unitFactors: PASCAL_FACTORS },
 ];
 
 const documentSchema = z.object({ channels: z.array(z.unknown()), timeStamp: z.unknown().optional() });
