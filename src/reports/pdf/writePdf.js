@@ -1,0 +1,43 @@
+import { TEMPORARY_DIRECTORY } from "../../domain/filePaths";
+import { throwIfCancelled } from "../../utils/cancellation";
+import { mergeParts } from "./mergeParts";
+import { printPart } from "./printPart";
+import { serializeMarkup, splitIntoParts } from "./reportParts";
+
+async function printParts(services, report, workDirectory, { signal, onProgress }) {
+  const parts = await splitIntoParts(services.fileStorage, report.blocks);
+  const partPaths = parts.map((blocks, partIndex) => `${workDirectory}/part-${partIndex}.pdf`);
+  // Merging counts as one more step.
+  const stepCount = parts.length + 1;
+  let pageCount = 0;
+  for (const [partIndex, blocks] of parts.entries()) {
+    throwIfCancelled(signal);
+    const html = await serializeMarkup(services.fileStorage, report.renderPart(blocks));
+    pageCount += await printPart(services, html, partPaths[partIndex]);
+    onProgress?.({ fraction: (partIndex + 1) / stepCount });
+  }
+  return { partPaths, pageCount };
+}
+
+/**
+ * Writes a result of `buildReport` as a PDF. `outputPath` appears only once the file is complete.
+ * `options` are `{ signal, onProgress }`, both optional.
+ */
+export async function writePdf(services, report, outputPath, options = {}) {
+  const { fileStorage, createId } = services;
+  const workDirectory = `${TEMPORARY_DIRECTORY}/report-${createId()}`;
+  const mergedPath = `${workDirectory}/merged.pdf`;
+  try {
+    const { partPaths, pageCount } = await printParts(services, report, workDirectory, options);
+    await mergeParts(fileStorage, {
+      partPaths,
+      outputPath: mergedPath,
+      metadata: report.metadata,
+      getFooterText: (pageNumber) => report.getFooterText(pageNumber, pageCount),
+      signal: options.signal,
+    });
+    await fileStorage.move(mergedPath, outputPath);
+  } finally {
+    await fileStorage.remove(workDirectory);
+  }
+}
