@@ -1,0 +1,31 @@
+import { updateSettings } from "../../database/settings";
+import { applyKey } from "../../domain/keypadText";
+import { getChannelChoiceKey } from "./sensorInput";
+
+/** The actions that change the input of a step without changing the attempt. */
+export function createInputActions({ database, getState, setState }) {
+  return {
+    chooseInputMode: (chosenInputMode) => setState({ chosenInputMode }),
+    dismissPrompt: () => setState({ prompt: null }),
+
+    /** Also fixes the input mode, so that a sensor that connects meanwhile does not close the keypad. */
+    pressKey(key, decimalSeparator) {
+      const manualText = applyKey(getState().manualText, key, decimalSeparator);
+      setState({ manualText, manualError: null, chosenInputMode: "manual" });
+    },
+
+    selectReading: (selectedReadingIndex, manualText) =>
+      setState({ selectedReadingIndex, manualText, manualError: null }),
+
+    /** The choice applies at once, and is stored for later points. */
+    chooseDeviceChannel(channel, deviceChannelId) {
+      const state = getState();
+      const deviceChannelIds = {
+        ...state.deviceChannelIds,
+        [getChannelChoiceKey(state.device, channel)]: deviceChannelId,
+      };
+      setState({ deviceChannelIds });
+      return database.write((connection) => updateSettings(connection, { deviceChannelIds }), { isSilent: true });
+    },
+  };
+}

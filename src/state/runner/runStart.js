@@ -1,0 +1,22 @@
+import { checkStartPressure } from "../../procedures/stepLimits";
+
+/** Calls `startRun`, or prompts first if a pressure hold that starts at `value` cannot pass. */
+export async function startAtPressure({ getState, setState }, value, startRun) {
+  const { procedure, step } = getState();
+  const violation = checkStartPressure(procedure, step.id, value);
+  if (violation) {
+    setState({ prompt: { kind: "startPressure", violation, proceed: startRun } });
+  } else {
+    await startRun();
+  }
+}
+
+/** A test starts automatically only after a stabilisation that lasted its full duration. */
+export function shouldStartAutomatically({ getState, stepRun }) {
+  const { procedure, step, stepIndex, recordings, isFinished } = getState();
+  if (isFinished || !step.autoStart || stepRun.isSuspended()) {
+    return false;
+  }
+  const { id, durationSec } = procedure.steps[stepIndex - 1];
+  return recordings.some(({ stepId, samples }) => stepId === id && samples.at(-1)?.offsetMs >= durationSec * 1000);
+}
