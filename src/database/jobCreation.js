@@ -1,6 +1,7 @@
 import { FOLLOW_UP_OUTCOMES } from "../domain/jobStatus";
 import { getOutcome } from "../domain/outcomes";
 import { UserFacingError } from "../domain/UserFacingError";
+import { getBuilding } from "./buildings";
 import { getTimestamp } from "./getTimestamp";
 import { getJobRow } from "./jobLifeCycle";
 import { createPointCopy, insertJobPoints, listBuildingPointCopies } from "./jobPointCopies";
@@ -48,7 +49,7 @@ export async function createPlannedJob(connection, { buildingId, pointIds, techn
   if (technicianName !== undefined) {
     await updateSettings(connection, { technicianName: technicianName ?? "" });
   }
-  const { customerId } = await connection.getFirst("SELECT customer_id FROM buildings WHERE id = ?", [buildingId]);
+  const { customerId } = await getBuilding(connection, buildingId);
   const selectedIds = new Set(pointIds);
   const allCopies = await listBuildingPointCopies(connection, buildingId);
   const pointCopies = pointIds ? allCopies.filter(({ pointId }) => selectedIds.has(pointId)) : allCopies;

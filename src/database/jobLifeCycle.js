@@ -103,5 +103,5 @@ export async function reopenJob(connection, jobId) {
     updatedAt: getTimestamp(),
   });
   await deleteSignatures(connection, jobId);
-  connection.removeFileAfterCommit(job.pdfPath);
+  [job.pdfPath, job.signedHeader.logoPath].filter(Boolean).forEach((path) => connection.removeFileAfterCommit(path));
 }

@@ -6,10 +6,11 @@ import { getColumnName } from "./rowMapping";
 function listUnmeasuredJobPoints(connection, jobId) {
   return connection.getAll(
     `SELECT *,
-       EXISTS (SELECT 1 FROM photos WHERE job_point_id = job_points.id)
+       status = 'skipped'
+         OR EXISTS (SELECT 1 FROM photos WHERE job_point_id = job_points.id)
          OR EXISTS (SELECT 1 FROM notes WHERE job_point_id = job_points.id) AS is_annotated
      FROM job_points
-     WHERE job_id = ? AND status = 'pending' AND NOT EXISTS (SELECT 1 FROM attempts WHERE job_point_id = job_points.id)`,
+     WHERE job_id = ? AND NOT EXISTS (SELECT 1 FROM attempts WHERE job_point_id = job_points.id)`,
     [jobId],
   );
 }
@@ -35,10 +36,10 @@ async function updatePointCopies(connection, updates) {
   );
 }
 
-async function syncJobContent(connection, job, { customerId, copiesByPointId }) {
+async function syncJobContent(connection, jobId, copiesByPointId) {
   const updates = [];
   const removedIds = [];
-  for (const jobPoint of await listUnmeasuredJobPoints(connection, job.id)) {
+  for (const jobPoint of await listUnmeasuredJobPoints(connection, jobId)) {
     const pointCopy = copiesByPointId.get(jobPoint.pointId);
     if (pointCopy && differsFromCopy(jobPoint, pointCopy)) {
       updates.push({ jobPointId: jobPoint.id, pointCopy });
@@ -46,14 +47,13 @@ async function syncJobContent(connection, job, { customerId, copiesByPointId }) 
       removedIds.push(jobPoint.id);
     }
   }
-  if (updates.length === 0 && removedIds.length === 0 && job.customerId === customerId) {
+  if (updates.length === 0 && removedIds.length === 0) {
     return;
   }
-  await beginJobEdit(connection, job.id);
-  await connection.updateRow("jobs", job.id, { customerId });
+  await beginJobEdit(connection, jobId);
   await updatePointCopies(connection, updates);
   await connection.run("DELETE FROM job_points WHERE id IN (SELECT value FROM json_each(?))", [removedIds]);
-  await refreshJobStatus(connection, job.id);
+  await refreshJobStatus(connection, jobId);
 }
 
 async function listIdsInSiblingOrder(connection, tableName, buildingId) {
@@ -82,22 +82,23 @@ export async function refreshJobPointOrder(connection, jobId) {
 }
 
 /**
- * Applies the building's current state to its unfinished jobs. Pending points without an attempt take the edits, and
- * leave the job when their point is archived, unless they have a photo or a note. All other points keep their copy.
+ * Applies the building's current state to its unsigned jobs. Points without an attempt take the edits, and leave the
+ * job when their point is archived, unless they have a skip reason, a photo or a note. Measured points keep their copy.
  */
 export async function syncOpenJobs(connection, buildingId) {
   const jobs = await connection.getAll(
-    "SELECT id, customer_id FROM jobs WHERE building_id = ? AND status IN ('draft', 'in_progress', 'signing')",
+    `SELECT id FROM jobs
+     WHERE building_id = ? AND status IN ('draft', 'in_progress', 'signing')
+       AND NOT EXISTS (SELECT 1 FROM signatures WHERE job_id = jobs.id)`,
     [buildingId],
   );
   if (jobs.length === 0) {
     return;
   }
-  const { customerId } = await connection.getFirst("SELECT customer_id FROM buildings WHERE id = ?", [buildingId]);
   const pointCopies = await listBuildingPointCopies(connection, buildingId);
   const copiesByPointId = new Map(pointCopies.map((pointCopy) => [pointCopy.pointId, pointCopy]));
   for (const job of jobs) {
-    await syncJobContent(connection, job, { customerId, copiesByPointId });
+    await syncJobContent(connection, job.id, copiesByPointId);
     await refreshJobPointOrder(connection, job.id);
   }
 }

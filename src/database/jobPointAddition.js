@@ -1,0 +1,39 @@
+import { beginJobEdit, refreshJobStatus } from "./jobLifeCycle";
+import { createPointCopy, insertJobPoints, listBuildingPointCopies } from "./jobPointCopies";
+import { refreshJobPointOrder } from "./jobSync";
+import { saveNote } from "./notes";
+import { addNode, addPoint } from "./structureEdits";
+
+async function addBuildingPoint(connection, buildingId, { locationPath, roomName, ...point }) {
+  const parentId = locationPath.at(-1)?.id ?? null;
+  const nodeId = roomName
+    ? await addNode(connection, { buildingId, parentId, kind: "room", name: roomName })
+    : parentId;
+  const pointId = await addPoint(connection, { ...point, buildingId, nodeId });
+  const pointCopies = await listBuildingPointCopies(connection, buildingId);
+  return pointCopies.find((pointCopy) => pointCopy.pointId === pointId);
+}
+
+function createAdHocPoint(connection, { locationPath, roomName, ...point }) {
+  const newNodes = roomName ? [{ id: connection.createId(), kind: "room", name: roomName }] : [];
+  return createPointCopy({ ...point, locationPath: [...locationPath, ...newNodes] });
+}
+
+/**
+ * Adds a pending point at `point.locationPath`, or in a new room `point.roomName` there, and returns its id. In a
+ * planned job the building gains the room and the point too.
+ */
+export async function addPointToJob(connection, jobId, point) {
+  const { buildingId } = await beginJobEdit(connection, jobId);
+  const pointCopy = buildingId
+    ? await addBuildingPoint(connection, buildingId, point)
+    : createAdHocPoint(connection, point);
+  const [jobPointId] = await insertJobPoints(connection, jobId, [pointCopy]);
+  if (!buildingId) {
+    // An ad-hoc point has no measuring point that could hold planning notes.
+    await saveNote(connection, jobPointId, point.notes);
+  }
+  await refreshJobPointOrder(connection, jobId);
+  await refreshJobStatus(connection, jobId);
+  return jobPointId;
+}

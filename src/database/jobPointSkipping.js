@@ -1,0 +1,43 @@
+import { closeOpenAttempt, hasRecordedFailure } from "./attempts";
+import { beginJobPointEdit, refreshJobStatus } from "./jobLifeCycle";
+import { setCurrentJobPoint } from "./jobPoints";
+
+const SELECTED_POINTS = "job_id = ? AND status = ? AND id IN (SELECT value FROM json_each(?))";
+
+async function preserveFailures(connection, jobId, jobPointIds) {
+  const attemptedPoints = await connection.getAll(
+    `SELECT id FROM job_points
+     WHERE ${SELECTED_POINTS} AND EXISTS (SELECT 1 FROM attempts WHERE job_point_id = job_points.id)`,
+    [jobId, "pending", jobPointIds],
+  );
+  for (const { id } of attemptedPoints) {
+    await closeOpenAttempt(connection, id);
+    if (await hasRecordedFailure(connection, id)) {
+      await connection.updateRow("job_points", id, { result: "fail" });
+    }
+  }
+}
+
+/** Skips the pending points among `jobPointIds`, which belong to one job. A point with a recorded failure stays failed. */
+export async function skipJobPoints(connection, jobPointIds, skipReason) {
+  const jobId = await beginJobPointEdit(connection, jobPointIds[0]);
+  await preserveFailures(connection, jobId, jobPointIds);
+  await connection.run(`UPDATE job_points SET status = 'skipped', skip_reason = ? WHERE ${SELECTED_POINTS}`, [
+    skipReason,
+    jobId,
+    "pending",
+    jobPointIds,
+  ]);
+  await refreshJobStatus(connection, jobId);
+}
+
+/** Makes the skipped points among `jobPointIds` pending again. The job resumes at the first of them. */
+export async function restoreSkippedJobPoints(connection, jobPointIds) {
+  const jobId = await beginJobPointEdit(connection, jobPointIds[0]);
+  await connection.run(
+    `UPDATE job_points SET status = 'pending', skip_reason = NULL, result = 'none' WHERE ${SELECTED_POINTS}`,
+    [jobId, "skipped", jobPointIds],
+  );
+  await setCurrentJobPoint(connection, jobId, jobPointIds[0]);
+  await refreshJobStatus(connection, jobId);
+}
