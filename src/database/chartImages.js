@@ -1,8 +1,7 @@
-import { decimateSamples } from "../domain/decimation";
 import { getChannel } from "../procedures/templates";
 import { resolveAttemptProcedure } from "./attempts";
 import { getJobPoint } from "./jobPoints";
-import { listSamples } from "./samples";
+import { listChartPoints } from "./samples";
 
 /**
  * Returns the recordings whose chart image a job's report still needs: timed runs with samples, of each point's latest
@@ -22,21 +21,16 @@ export function listUncapturedRecordings(connection, jobId) {
   );
 }
 
-/** Returns what a chart needs to draw a stored `recording`. */
-export async function getChartData(connection, procedure, recording) {
+/** Returns the props of the chart of a row of `listUncapturedRecordings`. */
+export async function getChartData(connection, { id, jobPointId, parameters, stepId, channelId, source, gaps }) {
+  const jobPoint = await getJobPoint(connection, jobPointId);
   return {
-    procedure,
-    stepId: recording.stepId,
-    channel: getChannel(procedure.template, recording.channelId),
-    isManual: recording.source === "manual",
-    series: { points: decimateSamples(await listSamples(connection, recording.id)), gaps: recording.gaps },
+    procedure: resolveAttemptProcedure(jobPoint, { parameters }),
+    stepId,
+    channel: getChannel(jobPoint.template, channelId),
+    isManual: source === "manual",
+    series: { points: await listChartPoints(connection, id), gaps },
   };
-}
-
-/** `getChartData` for a row of `listUncapturedRecordings`. */
-export async function getUncapturedChartData(connection, recording) {
-  const jobPoint = await getJobPoint(connection, recording.jobPointId);
-  return getChartData(connection, resolveAttemptProcedure(jobPoint, { parameters: recording.parameters }), recording);
 }
 
 /**

@@ -1,1 +1,4 @@
-export const photosRoutes = {};
+import { CameraScreen } from "./CameraScreen";
+import { PhotoViewerScreen } from "./PhotoViewerScreen";
+
+export const photosRoutes = { Camera: CameraScreen, PhotoViewer: PhotoViewerScreen };

@@ -1,1 +1,3 @@
-export const resultRoutes = {};
+import { PointResultScreen } from "./PointResultScreen";
+
+export const resultRoutes = { PointResult: PointResultScreen };

@@ -1,0 +1,112 @@
+import { View } from "react-native";
+import { AppText } from "../../components/AppText";
+import { Card } from "../../components/Card";
+import { HintStrip } from "../../components/HintStrip";
+import { IconTile } from "../../components/IconTile";
+import { ListCard } from "../../components/ListCard";
+import { ListRow } from "../../components/ListRow";
+import { QueryView } from "../../components/QueryView";
+import { listChartPoints } from "../../database/samples";
+import { joinParts } from "../../domain/text";
+import { useLocalizer } from "../../locales/useLocalizer";
+import { getStep } from "../../procedures/resolveProcedure";
+import { getChannel } from "../../procedures/templates";
+import { useDatabaseQuery } from "../../state/useDatabaseQuery";
+import { QUANTITY_STYLES } from "../../theme/tokens";
+import { describeCoverage } from "./describeRecordings";
+import { RecordingChart } from "./RecordingChart";
+import { StatisticsRow } from "./StatisticsRow";
+
+const CHART_HEIGHT_PT = 176;
+
+// The samples of a finished recording never change, so a write does not read all of them again.
+const STATIC_QUERY = { staleTime: "static" };
+
+function StoredChart({ procedure, recording, channel }) {
+  const localizer = useLocalizer();
+  const query = useDatabaseQuery(listChartPoints, [recording.id], STATIC_QUERY);
+
+  if (query.isPending) {
+    return <View style={{ height: CHART_HEIGHT_PT }} />;
+  }
+  if (query.isError) {
+    return <QueryView query={query} />;
+  }
+  const coverageText = describeCoverage(recording, query.data.at(-1), localizer);
+
+  return (
+    <>
+      <RecordingChart
+        procedure={procedure}
+        stepId={recording.stepId}
+        channel={channel}
+        series={{ points: query.data, gaps: recording.gaps }}
+        isManual={recording.source === "manual"}
+        height={CHART_HEIGHT_PT}
+      />
+      {coverageText ? (
+        <HintStrip icon="time" tone={recording.isPartial ? "warning" : "secondary"} text={coverageText} />
+      ) : null}
+    </>
+  );
+}
+
+function RunCard({ procedure, recording, hasTitle }) {
+  const { localizeText, formatDuration } = useLocalizer();
+  const step = getStep(procedure, recording.stepId);
+  const channel = getChannel(procedure.template, recording.channelId);
+
+  return (
+    <Card>
+      {hasTitle && (
+        <View>
+          <AppText role="heading" variant="row">
+            {`${localizeText(channel.label)} (${channel.unit})`}
+          </AppText>
+          <AppText variant="caption">{joinParts([localizeText(step.title), formatDuration(step.durationSec)])}</AppText>
+        </View>
+      )}
+      <StoredChart procedure={procedure} recording={recording} channel={channel} />
+      <StatisticsRow statistics={recording.statistics} channel={channel} />
+    </Card>
+  );
+}
+
+function ReadingRow({ procedure, recording }) {
+  const { localizeText, formatMeasurement } = useLocalizer();
+  const channel = getChannel(procedure.template, recording.channelId);
+
+  return (
+    <ListRow
+      leading={<IconTile {...QUANTITY_STYLES[procedure.template.quantity]} />}
+      title={localizeText(channel.label)}
+      subtitle={localizeText(getStep(procedure, recording.stepId).title)}
+      trailing={
+        <AppText variant="section" isTabular>
+          {formatMeasurement(recording.statistics.mean, channel)}
+        </AppText>
+      }
+    />
+  );
+}
+
+/** One list of the single readings, and a chart with statistics for each timed run. */
+export function RecordingCards({ procedure, recordings }) {
+  const readings = recordings.filter((recording) => recording.plannedDurationMs === null);
+  const runs = recordings.filter((recording) => recording.plannedDurationMs !== null);
+
+  return (
+    <>
+      {readings.length > 0 && (
+        <ListCard>
+          {readings.map((recording) => (
+            <ReadingRow key={recording.id} procedure={procedure} recording={recording} />
+          ))}
+        </ListCard>
+      )}
+      {runs.map((recording) => (
+        <RunCard key={recording.id} procedure={procedure} recording={recording} hasTitle={recordings.length > 1} />
+      ))}
+    </>
+  );
+}
