@@ -4,8 +4,8 @@ import { getJobPoint } from "./jobPoints";
 import { listChartPoints } from "./samples";
 
 /**
- * Returns the recordings whose chart image a job's report still needs: timed runs with samples, of each point's latest
- * attempt. Each has the `jobPointId` and the `parameters` of its attempt.
+ * Returns the timed runs with samples, of a job's finished attempts, that have no chart image yet.
+ * Each has the `jobPointId` and the `parameters` of its attempt.
  */
 export function listUncapturedRecordings(connection, jobId) {
   return connection.getAll(
@@ -13,8 +13,7 @@ export function listUncapturedRecordings(connection, jobId) {
      FROM job_points
      JOIN attempts ON attempts.job_point_id = job_points.id
      JOIN recordings ON recordings.attempt_id = attempts.id
-     WHERE job_points.job_id = ? AND job_points.status != 'pending' AND attempts.finished_at IS NOT NULL
-       AND attempts.attempt_number = (SELECT max(attempt_number) FROM attempts WHERE job_point_id = job_points.id)
+     WHERE job_points.job_id = ? AND attempts.finished_at IS NOT NULL
        AND planned_duration_ms IS NOT NULL AND statistics IS NOT NULL AND chart_image_path IS NULL
      ORDER BY recordings.id`,
     [jobId],

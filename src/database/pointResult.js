@@ -1,21 +1,15 @@
+import { getOutcome } from "../domain/outcomes";
+import { findResultAttempt } from "../domain/resultAttempt";
 import { listAttempts, resolveAttemptProcedure } from "./attempts";
 import { getJobRow } from "./jobLifeCycle";
 import { findNextPendingJobPoint, getJobPoint } from "./jobPoints";
 import { listRecordings } from "./recordings";
 
-/** Returns the attempt that explains a job point's outcome. A skipped point has one only if it stays failed. */
-function findDecidingAttempt({ status, result }, attempts) {
-  if (status === "done") {
-    return attempts.at(-1);
-  }
-  return result === "fail" ? attempts.findLast(({ evaluation }) => evaluation.result === "fail") : null;
-}
-
 /** Returns a job point with the attempt behind its outcome (or null), that attempt's recordings, and the others. */
 export async function getPointResult(connection, jobPointId) {
   const jobPoint = await getJobPoint(connection, jobPointId);
   const attempts = (await listAttempts(connection, jobPointId)).filter(({ evaluation }) => evaluation);
-  const attempt = findDecidingAttempt(jobPoint, attempts) ?? null;
+  const attempt = findResultAttempt(getOutcome(jobPoint), attempts);
   return {
     job: await getJobRow(connection, jobPoint.jobId),
     jobPoint,
