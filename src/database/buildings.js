@@ -1,6 +1,7 @@
 import { compareNames } from "../domain/text";
 import { syncOpenJobs } from "./jobSync";
 import { saveRecord } from "./saveRecord";
+import { getStructure } from "./structure";
 
 const SELECT_BUILDINGS = `
   SELECT buildings.*, customers.name AS customer_name,
@@ -23,6 +24,10 @@ export async function getBuilding(connection, buildingId) {
     throw new Error(`Unknown buildingId: ${buildingId}`);
   }
   return building;
+}
+
+export async function getBuildingWithStructure(connection, buildingId) {
+  return { building: await getBuilding(connection, buildingId), structure: await getStructure(connection, buildingId) };
 }
 
 /** Creates a building, or updates the one with `id`. Returns the id. */

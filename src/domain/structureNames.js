@@ -1,5 +1,6 @@
 const LAST_NUMBER_PATTERN = /(\d+)((?:st|nd|rd|th)\b)?(?=\D*$)/;
 const TRAILING_LETTER_PATTERN = /(^|\s)[A-Y]$/;
+const GROUND_FLOOR_PATTERN = /^(ground floor|erdgeschoss|eg)$/i;
 const ORDINAL_SUFFIXES = { 1: "st", 2: "nd", 3: "rd" };
 // Longer digit sequences are identifiers, such as meter numbers, and may exceed the safe integer range.
 const MAX_DIGIT_COUNT = 6;
@@ -46,6 +47,42 @@ export function getFloorName(floorNumber, { t }) {
     : replaceNameNumber(t("buildings:defaultName.floor"), floorNumber);
 }
 
+export function getFloorNumber(floorName) {
+  return GROUND_FLOOR_PATTERN.test(floorName) ? 0 : getNameNumber(floorName);
+}
+
 export function collectNames(items) {
   return new Set(items.map((item) => item.name));
+}
+
+/** Returns the names of the units that are numbered through the building: they have a number and occur once. */
+export function collectNumberedUnitNames(rows) {
+  const nameCounts = new Map();
+  for (const { name } of rows.filter((row) => row.kind === "unit" && getNameNumber(row.name) !== null)) {
+    nameCounts.set(name, (nameCounts.get(name) ?? 0) + 1);
+  }
+  return new Set([...nameCounts.keys()].filter((name) => nameCounts.get(name) === 1));
+}
+
+/** Returns the name for a new sibling that continues after `row`, one of the building's `rows`. */
+export function getSuccessorName(rows, row, localizer) {
+  const isNumberedUnit = row.kind === "unit" && collectNumberedUnitNames(rows).has(row.name);
+  const isInScope = (other) => (isNumberedUnit ? other.kind === "unit" : other.parentId === row.parentId);
+  const isGroundFloor = row.kind === "floor" && GROUND_FLOOR_PATTERN.test(row.name);
+  const name = isGroundFloor ? replaceNameNumber(getFloorName(1, localizer), 0) : row.name;
+  return getNextName(name, collectNames(rows.filter(isInScope)));
+}
+
+/** Returns the name that is proposed for a new node. Rooms are not numbered, so theirs is empty. */
+export function suggestNodeName(rows, { kind, parentId }, localizer) {
+  if (kind === "room") {
+    return "";
+  }
+  const lastSibling = rows.findLast((row) => row.kind === kind && row.parentId === parentId);
+  if (lastSibling) {
+    return getSuccessorName(rows, lastSibling, localizer);
+  }
+  const defaultName = localizer.t(`buildings:defaultName.${kind === "floor" ? "groundFloor" : kind}`);
+  const unitNames = collectNumberedUnitNames(rows);
+  return unitNames.has(defaultName) ? getNextName(defaultName, unitNames) : defaultName;
 }

@@ -1,4 +1,5 @@
 import { collectNames, getFloorName } from "./structureNames";
+import { joinParts } from "./text";
 
 /**
  * The input of the structure generator. A level with a count of 0, or without names, is omitted.
@@ -7,7 +8,7 @@ import { collectNames, getFloorName } from "./structureNames";
  * @property {number} floorCount
  * @property {number} firstFloorNumber 0 is the ground floor.
  * @property {number} unitCount On each floor.
- * @property {string} unitName The text before a unit's number.
+ * @property {string | null} unitName The text before a unit's number.
  * @property {"consecutive" | "byFloor"} unitNumbering 1, 2, 3 through the building, or 101, 102, 201.
  * @property {string[]} roomNames In each unit.
  * @property {object[]} points The values of the points on the lowest level.
@@ -46,7 +47,8 @@ function createNodeDrafts(kind, names, children) {
 export function createPlannedDrafts(plan, { rows, parentId }, localizer) {
   const pointDrafts = plan.points.map((point) => ({ ...point, kind: "point" }));
   const roomDrafts = createNodeDrafts("room", plan.roomNames, pointDrafts);
-  const formatUnitName = (number) => `${plan.unitName} ${number}`;
+  const formatUnitName = (number) => joinParts([plan.unitName, String(number)], " ");
+  const unitDigitCount = Math.max(2, String(plan.unitCount).length);
   const takeUnitName = createNameSequence(1, formatUnitName, collectNames(rows.filter((row) => row.kind === "unit")));
   const takeFloorName = createNameSequence(
     plan.firstFloorNumber,
@@ -57,7 +59,9 @@ export function createPlannedDrafts(plan, { rows, parentId }, localizer) {
   function createUnitDrafts(floorNumber) {
     const isNumberedByFloor = plan.unitNumbering === "byFloor" && floorNumber !== null;
     const names = Array.from({ length: plan.unitCount }, (_, index) =>
-      isNumberedByFloor ? formatUnitName(floorNumber + String(index + 1).padStart(2, "0")) : takeUnitName().name,
+      isNumberedByFloor
+        ? formatUnitName(floorNumber + String(index + 1).padStart(unitDigitCount, "0"))
+        : takeUnitName().name,
     );
     return createNodeDrafts("unit", names, roomDrafts);
   }

@@ -60,7 +60,7 @@ export function RecordPickerDialog({ title, recordType, listRecords, selectedId,
         {() => (
           <FlashList
             data={matches}
-            keyExtractor={(record) => record.id}
+            keyExtractor={(record) => String(record.id)}
             renderItem={renderRow}
             ListEmptyComponent={emptyState}
             keyboardShouldPersistTaps="handled"
