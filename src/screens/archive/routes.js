@@ -1,1 +1,3 @@
-export const archiveRoutes = {};
+import { ArchiveScreen } from "./ArchiveScreen";
+
+export const archiveRoutes = { Archive: ArchiveScreen };

@@ -1,0 +1,44 @@
+import { View } from "react-native";
+import { AppText } from "../../components/AppText";
+import { SelectionMark } from "../../components/SelectionMark";
+import { Touchable } from "../../components/Touchable";
+import { joinParts } from "../../domain/text";
+import { useLocalizer } from "../../locales/useLocalizer";
+import { describePointCount } from "../jobs/describeJob";
+import { JobBadge } from "../jobs/JobBadge";
+
+function describeReport(job, localizer) {
+  const site = job.mode === "quick" && (job.location ?? job.customerName);
+  const date = localizer.formatDate(job.finishedAt, "dayMonth");
+  return joinParts([job.reportNumber, date, site || describePointCount(job.outcomeCounts, localizer)]);
+}
+
+export function ArchiveRow({ job, isSelected, onToggle, onPress }) {
+  const localizer = useLocalizer();
+  const { title, reportNumber } = job;
+
+  return (
+    <View className="flex-row">
+      <Touchable
+        role="checkbox"
+        aria-checked={isSelected}
+        aria-label={localizer.t("archive:selection.select", { title, reportNumber })}
+        className="w-[52px] items-center justify-center"
+        onPress={onToggle}
+      >
+        <SelectionMark isSelected={isSelected} />
+      </Touchable>
+      <Touchable className="min-h-16 flex-1 justify-center gap-px py-2.5 pr-3.5" onPress={onPress}>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
+          <AppText variant="row" numberOfLines={2} className="shrink">
+            {title}
+          </AppText>
+          <JobBadge job={job} />
+        </View>
+        <AppText variant="caption" numberOfLines={2}>
+          {describeReport(job, localizer)}
+        </AppText>
+      </Touchable>
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import { useIsFocused } from "@react-navigation/native";
+import { View } from "react-native";
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
+import { TextButton } from "../../components/TextButton";
+import { useHardwareBack } from "../../components/useHardwareBack";
+import { useLocalizer } from "../../locales/useLocalizer";
+
+export function SelectAllButton({ selection }) {
+  const { t } = useLocalizer();
+
+  if (selection.isActive && selection.jobIds.length === selection.matchCount) {
+    return <TextButton label={t("archive:selection.deselectAll")} onPress={selection.deselectAll} />;
+  }
+  return <TextButton label={t("archive:selection.selectAll")} onPress={selection.selectAll} />;
+}
+
+export function SelectionPanel({ selection, onExport }) {
+  const { t } = useLocalizer();
+  useHardwareBack(selection.deselectAll, useIsFocused());
+
+  return (
+    <View className="-mt-2.5">
+      <View className="flex-row items-center gap-3 px-1.5">
+        <AppText variant="row" isTabular aria-live="polite" className="flex-1">
+          {t("archive:selection.count", { selectedCount: selection.jobIds.length, matchCount: selection.matchCount })}
+        </AppText>
+        <TextButton label={t("common:actions.close")} onPress={selection.deselectAll} />
+      </View>
+      <Button icon="archive" label={t("archive:selection.export")} onPress={onExport} />
+    </View>
+  );
+}
