@@ -36,10 +36,10 @@ async function updatePointCopies(connection, updates) {
   );
 }
 
-async function syncJobContent(connection, jobId, copiesByPointId) {
+async function syncJobContent(connection, job, { customerId, copiesByPointId }) {
   const updates = [];
   const removedIds = [];
-  for (const jobPoint of await listUnmeasuredJobPoints(connection, jobId)) {
+  for (const jobPoint of await listUnmeasuredJobPoints(connection, job.id)) {
     const pointCopy = copiesByPointId.get(jobPoint.pointId);
     if (pointCopy && differsFromCopy(jobPoint, pointCopy)) {
       updates.push({ jobPointId: jobPoint.id, pointCopy });
@@ -47,13 +47,14 @@ async function syncJobContent(connection, jobId, copiesByPointId) {
       removedIds.push(jobPoint.id);
     }
   }
-  if (updates.length === 0 && removedIds.length === 0) {
+  if (updates.length === 0 && removedIds.length === 0 && job.customerId === customerId) {
     return;
   }
-  await beginJobEdit(connection, jobId);
+  await beginJobEdit(connection, job.id);
+  await connection.updateRow("jobs", job.id, { customerId });
   await updatePointCopies(connection, updates);
   await connection.run("DELETE FROM job_points WHERE id IN (SELECT value FROM json_each(?))", [removedIds]);
-  await refreshJobStatus(connection, jobId);
+  await refreshJobStatus(connection, job.id);
 }
 
 async function listIdsInSiblingOrder(connection, tableName, buildingId) {
@@ -87,7 +88,7 @@ export async function refreshJobPointOrder(connection, jobId) {
  */
 export async function syncOpenJobs(connection, buildingId) {
   const jobs = await connection.getAll(
-    `SELECT id FROM jobs
+    `SELECT id, customer_id FROM jobs
      WHERE building_id = ? AND status IN ('draft', 'in_progress', 'signing')
        AND NOT EXISTS (SELECT 1 FROM signatures WHERE job_id = jobs.id)`,
     [buildingId],
@@ -95,10 +96,11 @@ export async function syncOpenJobs(connection, buildingId) {
   if (jobs.length === 0) {
     return;
   }
+  const { customerId } = await connection.getFirst("SELECT customer_id FROM buildings WHERE id = ?", [buildingId]);
   const pointCopies = await listBuildingPointCopies(connection, buildingId);
   const copiesByPointId = new Map(pointCopies.map((pointCopy) => [pointCopy.pointId, pointCopy]));
   for (const job of jobs) {
-    await syncJobContent(connection, job.id, copiesByPointId);
+    await syncJobContent(connection, job, { customerId, copiesByPointId });
     await refreshJobPointOrder(connection, job.id);
   }
 }

@@ -1,1 +1,3 @@
-export const homeRoutes = {};
+import { HomeScreen } from "./HomeScreen";
+
+export const homeRoutes = { Home: HomeScreen };

@@ -1,0 +1,101 @@
+import { createSampleCustomer } from "../../dev/sampleData/sampleBuildings";
+import { createSamplePlannedJob, measureSampleTaps } from "../../dev/sampleData/sampleJobs";
+import { createJobFixtures } from "../../test/support/jobFixtures";
+import { saveBuilding } from "./buildings";
+import { getJobPoint, listJobPoints } from "./jobPoints";
+import { skipJobPoints } from "./jobPointSkipping";
+import { getJob } from "./jobs";
+import { saveNote } from "./notes";
+import { listSignatures } from "./signatures";
+import { deleteItem } from "./structureDeletion";
+import { renameNode, updatePoint } from "./structureEdits";
+
+const POINT_EDIT = {
+  name: "Meter",
+  templateId: "general-flow",
+  parameters: { method: "timed" },
+  targetMin: 0,
+  targetMax: 1.5,
+};
+
+let fixtures;
+let job;
+
+beforeEach(async () => {
+  fixtures = await createJobFixtures();
+  job = await fixtures.write(createSamplePlannedJob);
+  await fixtures.write(measureSampleTaps, [job.jobPoints[0]]);
+});
+
+const getRoom = (pointIndex) => ({ id: job.jobPoints[pointIndex].locationPath[2].id, buildingId: job.buildingId });
+const getPoint = (pointIndex) => ({ id: job.jobPoints[pointIndex].pointId, buildingId: job.buildingId });
+
+async function listRoomNames() {
+  const jobPoints = await fixtures.read(listJobPoints, job.jobId);
+  return jobPoints.map((jobPoint) => jobPoint.locationPath[2].name);
+}
+
+test("a pending point follows an edit of its measuring point", async () => {
+  await fixtures.write(updatePoint, getPoint(1), POINT_EDIT);
+
+  expect(await fixtures.read(getJobPoint, job.jobPoints[1].id)).toMatchObject({
+    ...POINT_EDIT,
+    unit: "m³/h",
+    template: { id: "general-flow" },
+  });
+});
+
+test("a measured point keeps its copy", async () => {
+  await fixtures.write(updatePoint, getPoint(0), POINT_EDIT);
+
+  expect(await fixtures.read(getJobPoint, job.jobPoints[0].id)).toMatchObject({
+    name: "Cold tap",
+    templateId: "cold-tap",
+  });
+});
+
+test("a renamed room changes only in the pending points", async () => {
+  await fixtures.write(renameNode, getRoom(0), "Pantry");
+
+  expect(await listRoomNames()).toEqual(["Kitchen", "Pantry", "Bathroom", "Bathroom"]);
+});
+
+test("a deleted room keeps only its measured point, at the same position", async () => {
+  await fixtures.write(deleteItem, getRoom(0));
+
+  expect(await listRoomNames()).toEqual(["Kitchen", "Bathroom", "Bathroom"]);
+});
+
+test.each([
+  ["a note", (connection, jobPointId) => saveNote(connection, jobPointId, "Tap drips")],
+  ["a skip reason", (connection, jobPointId) => skipJobPoints(connection, [jobPointId], "Not present")],
+])("a deleted point stays in the job if it has %s", async (_, annotatePoint) => {
+  await fixtures.write(annotatePoint, job.jobPoints[1].id);
+
+  await fixtures.write(deleteItem, getPoint(1));
+
+  expect(await fixtures.read(listJobPoints, job.jobId)).toHaveLength(4);
+});
+
+test("the job is ready for signing once its last pending point is deleted", async () => {
+  await fixtures.write(deleteItem, getRoom(0));
+  await fixtures.write(deleteItem, getRoom(2));
+
+  expect((await fixtures.read(getJob, job.jobId)).status).toBe("signing");
+});
+
+test("the job follows the building to another customer", async () => {
+  const customerId = await fixtures.write(createSampleCustomer, { name: "Elbe Immobilien" });
+
+  await fixtures.write(saveBuilding, { id: job.buildingId, customerId, name: "Lindenallee 14" });
+
+  expect((await fixtures.read(getJob, job.jobId)).customerName).toBe("Elbe Immobilien");
+});
+
+test("an edit of the building leaves a job's signatures in place", async () => {
+  job = await fixtures.createSignedJob({ lockedUnits: ["Flat 1"] });
+
+  await fixtures.write(renameNode, getRoom(0), "Pantry");
+
+  expect(await fixtures.read(listSignatures, job.jobId)).toHaveLength(1);
+});

@@ -1,0 +1,11 @@
+import { useEffect, useState } from "react";
+import { subscribeToAppState } from "../../state/subscribeToAppState";
+
+/** Returns the time at which the app last entered the foreground, because Home stays mounted overnight. */
+export function useCurrentDate() {
+  const [currentDate, setCurrentDate] = useState(() => new Date());
+
+  useEffect(() => subscribeToAppState({ onBackground: () => {}, onForeground: () => setCurrentDate(new Date()) }), []);
+
+  return currentDate;
+}

@@ -1,0 +1,66 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import { useMemo, useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { z } from "zod";
+import { useLeaveGuard } from "../../../components/forms/useLeaveGuard";
+import { createPlannedJob } from "../../../database/jobCreation";
+import { listStructureRows } from "../../../database/structure";
+import { useLocalizer } from "../../../locales/useLocalizer";
+import { useDatabaseMutation } from "../../../state/useAction";
+import { useDatabaseQuery } from "../../../state/useDatabaseQuery";
+import { createOptionalTextSchema } from "../../../utils/formSchemas";
+import { getSelectedPoints, toggleBranch } from "./pointSelection";
+
+const NO_ROWS = [];
+
+function createNewJobSchema(localizer) {
+  return z.object({
+    building: z.object({ id: z.string() }, localizer.t("jobs:newJob.buildingRequired")),
+    technicianName: createOptionalTextSchema(localizer),
+  });
+}
+
+/** Holds the fields and the point selection of a new job. `createJob` replaces the screen with the job's overview. */
+export function useNewJobForm(defaultValues) {
+  const localizer = useLocalizer();
+  const navigation = useNavigation();
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues,
+    resolver: zodResolver(createNewJobSchema(localizer)),
+  });
+  const buildingId = useWatch({ control, name: "building" })?.id ?? null;
+  const rowsQuery = useDatabaseQuery(listStructureRows, [buildingId]);
+  const rows = rowsQuery.data ?? NO_ROWS;
+  const [excludedIds, setExcludedIds] = useState(() => new Set());
+  const selectedPoints = useMemo(() => getSelectedPoints(rows, excludedIds), [rows, excludedIds]);
+  const selectedIds = selectedPoints.map((point) => point.id);
+  const allowLeaving = useLeaveGuard(formState.isDirty || excludedIds.size > 0);
+
+  const creation = useDatabaseMutation(createPlannedJob, {
+    onSuccess(jobId) {
+      allowLeaving();
+      navigation.replace("JobOverview", { jobId });
+    },
+  });
+
+  const createJob = handleSubmit(async ({ technicianName }) => {
+    if (selectedIds.length > 0) {
+      await creation.run({ buildingId, technicianName, pointIds: selectedIds });
+    }
+  });
+
+  return {
+    control,
+    buildingId,
+    rowsQuery,
+    rows,
+    selectedPoints,
+    hasSelectionError: formState.isSubmitted && buildingId !== null && rowsQuery.isSuccess && selectedIds.length === 0,
+    isCreating: creation.isRunning,
+    toggleSelection: (rowId) => setExcludedIds(toggleBranch(rows, rowId, excludedIds)),
+    selectAll: () => setExcludedIds(new Set()),
+    deselectAll: () => setExcludedIds(new Set([...excludedIds, ...selectedIds])),
+    createJob,
+  };
+}

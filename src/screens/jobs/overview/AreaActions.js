@@ -1,0 +1,71 @@
+import { View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { useDialogs } from "../../../components/dialogs/useDialogs";
+import { Icon } from "../../../components/Icon";
+import { Touchable } from "../../../components/Touchable";
+import { restoreSkippedJobPoints, skipJobPoints } from "../../../database/jobPointSkipping";
+import { getIdsWithStatus } from "../../../domain/jobAreas";
+import { useLocalizer } from "../../../locales/useLocalizer";
+import { useDatabaseMutation } from "../../../state/useAction";
+import { SkipDialog } from "../SkipDialog";
+import { useAddPointHere } from "../useAddPointHere";
+import { createAreaScope } from "../useSkipPoint";
+
+function ActionTile({ icon, tone = "accent", label, onPress }) {
+  return (
+    <Touchable
+      className="min-h-16 min-w-[30%] flex-1 items-center justify-center gap-1 rounded-control bg-surface p-1"
+      onPress={onPress}
+    >
+      <Icon name={icon} size={22} tone={tone} />
+      <AppText variant="label" className="text-center">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** The actions on a whole unit or room. `onDone` is called once one of them has changed the job. */
+export function AreaActions({ jobId, area, onDone }) {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const { openDialog } = useDialogs();
+  const addPointHere = useAddPointHere();
+  const skipMutation = useDatabaseMutation(skipJobPoints, { onSuccess: onDone });
+  const restoreMutation = useDatabaseMutation(restoreSkippedJobPoints, { onSuccess: onDone });
+  const pendingIds = getIdsWithStatus(area.jobPoints, "pending");
+  const skippedIds = getIdsWithStatus(area.jobPoints, "skipped");
+  const noAccessReason = t("jobs:skip.reasons.noAccess");
+
+  async function skipWithReason() {
+    if (await openDialog(SkipDialog, { scopes: [createAreaScope(area, localizer)] })) {
+      onDone();
+    }
+  }
+
+  async function addPoint() {
+    if (await addPointHere({ jobId, locationPath: area.locationPath })) {
+      onDone();
+    }
+  }
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {pendingIds.length > 0 && (
+        <>
+          <ActionTile
+            icon="lock-closed"
+            tone="warning"
+            label={noAccessReason}
+            onPress={() => skipMutation.run(pendingIds, noAccessReason)}
+          />
+          <ActionTile icon="play-skip-forward" tone="warning" label={t("jobs:area.skip")} onPress={skipWithReason} />
+        </>
+      )}
+      {skippedIds.length > 0 && (
+        <ActionTile icon="arrow-undo" label={t("jobs:area.restore")} onPress={() => restoreMutation.run(skippedIds)} />
+      )}
+      <ActionTile icon="add-circle" label={t("jobs:area.add")} onPress={addPoint} />
+    </View>
+  );
+}

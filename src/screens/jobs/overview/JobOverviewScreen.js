@@ -1,0 +1,116 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { useDialogs } from "../../../components/dialogs/useDialogs";
+import { EmptyState } from "../../../components/EmptyState";
+import { HintStrip } from "../../../components/HintStrip";
+import { IconButton } from "../../../components/IconButton";
+import { QueryScreen, StackScreen } from "../../../components/layout/StackScreen";
+import { SegmentedControl } from "../../../components/SegmentedControl";
+import { getJobOverview } from "../../../database/jobLists";
+import { getArea } from "../../../domain/jobAreas";
+import { isJobFinished } from "../../../domain/jobStatus";
+import { joinParts } from "../../../domain/text";
+import { useLocalizer } from "../../../locales/useLocalizer";
+import { useAction } from "../../../state/useAction";
+import { useDatabaseQuery } from "../../../state/useDatabaseQuery";
+import { describePointCount } from "../describeJob";
+import { useAddPointHere } from "../useAddPointHere";
+import { useJobMenu } from "../useJobMenu";
+import { useJobNavigation } from "../useJobNavigation";
+import { AreaDialog } from "./AreaDialog";
+import { OverviewAction } from "./OverviewAction";
+import { OverviewList } from "./OverviewList";
+import { OverviewSummary } from "./OverviewSummary";
+
+const OUTCOME_FILTERS = ["all", "pending", "fail", "skipped"];
+
+function OverviewHeader({ job, outcomeFilter, onFilterChange }) {
+  const { t, formatDate } = useLocalizer();
+
+  return (
+    <View className="gap-3 pb-3">
+      {isJobFinished(job) && (
+        <HintStrip
+          icon="lock-closed"
+          text={t("jobs:overview.finishedOn", { date: formatDate(job.finishedAt) })}
+          detail={t("jobs:overview.readOnly")}
+        />
+      )}
+      <OverviewSummary outcomeCounts={job.outcomeCounts} />
+      <SegmentedControl
+        label={t("jobs:overview.filter")}
+        options={OUTCOME_FILTERS.map((value) => ({ value, label: t(`jobs:overview.filters.${value}`) }))}
+        value={outcomeFilter}
+        onChange={onFilterChange}
+      />
+    </View>
+  );
+}
+
+function JobOverview({ job, jobPoints, resumePoint }) {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const { openDialog } = useDialogs();
+  const { openJobPoint } = useJobNavigation();
+  const openMenu = useJobMenu(job);
+  const addPointHere = useAddPointHere();
+  const [outcomeFilter, setOutcomeFilter] = useState("all");
+
+  const areaAction = useAction(async (area) => {
+    const jobPoint = await openDialog(AreaDialog, { job, area });
+    if (jobPoint) {
+      openJobPoint(jobPoint);
+    }
+  });
+
+  const addPoint = () => addPointHere({ jobId: job.id, locationPath: resumePoint?.locationPath ?? [] });
+  const menuOptions = isJobFinished(job)
+    ? []
+    : [{ icon: "add-circle", title: t("jobs:menu.addPoint"), value: addPoint }];
+  const emptyAction =
+    outcomeFilter === "all"
+      ? { label: t("jobs:menu.addPoint"), icon: "add", onPress: addPoint }
+      : { label: t("jobs:overview.showAll"), variant: "tinted", onPress: () => setOutcomeFilter("all") };
+
+  return (
+    <StackScreen
+      title={job.title}
+      subtitle={joinParts([job.customerName, job.location, describePointCount(job.outcomeCounts, localizer)])}
+      headerAction={
+        <IconButton icon="ellipsis-horizontal" label={t("common:actions.more")} onPress={() => openMenu(menuOptions)} />
+      }
+      footer={jobPoints.length > 0 && <OverviewAction job={job} resumePoint={resumePoint} />}
+    >
+      <OverviewList
+        jobPoints={jobPoints}
+        outcomeFilter={outcomeFilter}
+        currentAreaId={resumePoint && getArea(resumePoint)?.id}
+        onOpenArea={areaAction.run}
+        onOpenPoint={openJobPoint}
+        ListHeaderComponent={
+          <OverviewHeader job={job} outcomeFilter={outcomeFilter} onFilterChange={setOutcomeFilter} />
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration="search"
+            title={t(`jobs:overview.empty.${outcomeFilter}.title`)}
+            message={t(`jobs:overview.empty.${outcomeFilter}.message`)}
+            action={emptyAction}
+          />
+        }
+      />
+    </StackScreen>
+  );
+}
+
+export function JobOverviewScreen({ route }) {
+  const { t } = useLocalizer();
+  // Comparing thousands of reloaded rows with the previous ones takes longer than rendering the visible ones.
+  const query = useDatabaseQuery(getJobOverview, [route.params.jobId], { structuralSharing: false });
+
+  return (
+    <QueryScreen query={query} title={t("jobs:overview.title")}>
+      {(overview) => <JobOverview {...overview} />}
+    </QueryScreen>
+  );
+}
