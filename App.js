@@ -12,6 +12,7 @@ import { createI18n, resolveLocale } from "./src/locales/i18n";
 import { RootNavigator } from "./src/navigation/RootNavigator";
 import { ErrorBoundary } from "./src/screens/app/ErrorBoundary";
 import { FailureScreen } from "./src/screens/app/FailureScreen";
+import { ChartCaptureHost } from "./src/screens/result/ChartCaptureHost";
 import { AppContext } from "./src/state/AppContext";
 import { useAppStartup } from "./src/state/useAppStartup";
 import { ThemeScope } from "./src/theme/ThemeScope";
@@ -40,6 +41,7 @@ function AppContent({ services, i18n, navigationRef }) {
     <AppContext value={appContext}>
       <QueryClientProvider client={appContext.queryClient}>
         <ErrorBoundary>
+          <ChartCaptureHost />
           <RootNavigator navigationRef={navigationRef} />
         </ErrorBoundary>
       </QueryClientProvider>

@@ -29,7 +29,7 @@ const ALLOWED_IMPORTS = {
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) => ({
   target: `./src/${layer}`,
   from: "./src",
-  except: [layer, ...allowedLayers].map((name) => `./${name}`),
+  except: [...new Set([layer, ...allowedLayers])].map((name) => `./${name}`),
 }));
 const toolingZone = { target: ["./src", "./App.js", "./index.js"], from: ["./dev", "./test", "./e2e", "./bench"] };
 

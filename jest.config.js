@@ -10,6 +10,8 @@ const NATIVE_PACKAGES = [
   "nativewind",
 ];
 
+const MODULE_TRANSFORMER = ["babel-jest", { configFile: false, plugins: ["@babel/plugin-transform-modules-commonjs"] }];
+
 // Modules without React Native imports run once in plain Node.js; the others run under both platform presets.
 const logicProject = {
   displayName: "logic",
@@ -18,7 +20,7 @@ const logicProject = {
     "<rootDir>/src/{backup,database,domain,help,locales,procedures,recording,reports,utils}/**/*.test.js",
     "<rootDir>/{dev,test/integration}/**/*.test.js",
   ],
-  transform: { "\\.js$": ["babel-jest", { configFile: false, plugins: ["@babel/plugin-transform-modules-commonjs"] }] },
+  transform: { "\\.m?js$": MODULE_TRANSFORMER },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join("|")}))`],
   setupFilesAfterEnv: ["<rootDir>/test/support/setupProperties.js"],
 };
@@ -31,6 +33,8 @@ function createPlatformProject(platform) {
       "<rootDir>/src/{components,navigation,screens,sensors,services,state,theme}/**/*.test.js",
       "<rootDir>/test/acceptance/**/*.test.js",
     ],
+    // The preset transforms only .js and .ts files.
+    transform: { "\\.mjs$": MODULE_TRANSFORMER },
     transformIgnorePatterns: [
       `/node_modules/(?!(${[...NATIVE_PACKAGES, ...ES_MODULE_PACKAGES].join("|")}))`,
       "/node_modules/react-native-reanimated/plugin/",

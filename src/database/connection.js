@@ -19,23 +19,23 @@ export function createConnection(sqliteDatabase) {
     return rows[0] ?? null;
   }
 
-  function runInsert(tableName, fieldNames, rows) {
+  function runInsert(tableName, fieldNames, rows, conflictClause = "") {
     const columnList = fieldNames.map(getColumnName).join(", ");
     const rowPlaceholder = `(${fieldNames.map(() => "?").join(", ")})`;
     return run(
-      `INSERT INTO ${tableName} (${columnList}) VALUES ${rows.map(() => rowPlaceholder).join(", ")}`,
+      `INSERT INTO ${tableName} (${columnList}) VALUES ${rows.map(() => rowPlaceholder).join(", ")} ${conflictClause}`,
       rows.flatMap((row) => fieldNames.map((fieldName) => row[fieldName])),
     );
   }
 
   /** Inserts `rows`, which all have the fields of the first, with multi-row statements. */
-  async function insertRows(tableName, rows) {
+  async function insertRows(tableName, rows, conflictClause) {
     if (rows.length === 0) {
       return;
     }
     const fieldNames = Object.keys(rows[0]);
     for (const chunk of splitIntoChunks(rows, Math.floor(MAX_PARAMETER_COUNT / fieldNames.length))) {
-      await runInsert(tableName, fieldNames, chunk);
+      await runInsert(tableName, fieldNames, chunk, conflictClause);
     }
   }
 

@@ -8,6 +8,7 @@ const DEFAULT_SETTINGS = {
   technicianName: "",
   recentTemplateIds: [],
   lastDeviceId: null,
+  deviceChannelIds: {},
   lastBackupAt: null,
 };
 

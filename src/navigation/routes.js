@@ -5,7 +5,6 @@ import { customersRoutes } from "../screens/customers/routes";
 import { homeRoutes } from "../screens/home/routes";
 import { jobsRoutes } from "../screens/jobs/routes";
 import { photosRoutes } from "../screens/photos/routes";
-import { proceduresRoutes } from "../screens/procedures/routes";
 import { resultRoutes } from "../screens/result/routes";
 import { runnerRoutes } from "../screens/runner/routes";
 import { sensorRoutes } from "../screens/sensor/routes";
@@ -21,7 +20,6 @@ const { Home, Customers, Buildings, Archive, Support, ...stackRoutes } = {
   ...homeRoutes,
   ...jobsRoutes,
   ...photosRoutes,
-  ...proceduresRoutes,
   ...resultRoutes,
   ...runnerRoutes,
   ...sensorRoutes,

@@ -1,11 +1,15 @@
 import { QueryClient } from "@tanstack/react-query";
+import { failInterruptedExportRuns } from "../database/exportRuns";
 import { openAppDatabase } from "../database/openAppDatabase";
 import { getSettings } from "../database/settings";
 import { TEMPORARY_DIRECTORY } from "../domain/filePaths";
 import { resolveLocale } from "../locales/i18n";
+import { createChartCaptureStore } from "./createChartCaptureStore";
+import { createExportStore } from "./createExportStore";
 import { createMessageStore } from "./createMessageStore";
 import { createSensorStore } from "./createSensorStore";
 import { createTaskStore } from "./createTaskStore";
+import { subscribeToAppState } from "./subscribeToAppState";
 
 const QUERY_DEFAULTS = {
   networkMode: "always",
@@ -25,9 +29,22 @@ function createStores({ services, database }) {
   return {
     messageStore: createMessageStore(),
     sensorStore: createSensorStore({ sensorService: services.sensorService, database }),
-    exportStore: createTaskStore("export"),
+    chartCaptureStore: createChartCaptureStore({ services, database }),
+    exportStore: createExportStore({ services, database }),
     backupStore: createTaskStore("backup"),
     reportStore: createTaskStore("report"),
+  };
+}
+
+/** Reconnects the last device and reports the app state to the sensor store. Returns the function that ends both. */
+function startSensor(sensorStore) {
+  const { reconnectLastDevice, enterBackground, enterForeground, dispose } = sensorStore.getState();
+  const unsubscribe = subscribeToAppState({ onBackground: enterBackground, onForeground: enterForeground });
+  reconnectLastDevice();
+
+  return function stopSensor() {
+    unsubscribe();
+    dispose();
   };
 }
 
@@ -38,8 +55,11 @@ export async function applyLanguageSetting({ services, database }, i18n) {
 }
 
 /** Removes what a killed export, backup or print left behind. A failure here must not lock users out of their data. */
-function cleanUpInterruptedTasks({ services }) {
-  return Promise.allSettled([services.fileStorage.remove(TEMPORARY_DIRECTORY)]);
+function cleanUpInterruptedTasks({ services, database }) {
+  return Promise.allSettled([
+    services.fileStorage.remove(TEMPORARY_DIRECTORY),
+    database.write(failInterruptedExportRuns),
+  ]);
 }
 
 /** Opens the database and creates the value of AppContext. */
@@ -53,12 +73,14 @@ export async function startApp(services, i18n) {
   }
   await cleanUpInterruptedTasks({ services, database });
   const stores = createStores({ services, database });
-  stores.sensorStore.getState().reconnectLastDevice();
-  return { services, database, stores, queryClient: createQueryClient(database) };
-}
+  const queryClient = createQueryClient(database);
+  const stopSensor = startSensor(stores.sensorStore);
 
-export function stopApp({ database, stores, queryClient }) {
-  stores.sensorStore.getState().dispose();
-  queryClient.clear();
-  return database.close();
+  function stopApp() {
+    stopSensor();
+    queryClient.clear();
+    return database.close();
+  }
+
+  return { services, database, stores, queryClient, stopApp };
 }

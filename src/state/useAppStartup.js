@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { startApp, stopApp } from "./startApp";
+import { startApp } from "./startApp";
 
 /** Starts the app. Returns `appContext` once that succeeded, or `error` with a `retryStartup` function. */
 export function useAppStartup(services, i18n) {
@@ -13,7 +13,7 @@ export function useAppStartup(services, i18n) {
     );
     startupPromise.then(setStartup);
     return () => {
-      startupPromise.then(({ appContext }) => appContext && stopApp(appContext));
+      startupPromise.then(({ appContext }) => appContext?.stopApp());
     };
   }, [services, i18n, attemptCount]);
 

@@ -47,6 +47,7 @@ export function TextDialog({
         label={label}
         placeholder={placeholder}
         autoFocus
+        selectTextOnFocus={!isMultiline}
         multiline={isMultiline}
         hint={isMultiline ? t("characterCount", { length, maxLength }) : null}
         onSubmitEditing={isMultiline ? undefined : () => submitText()}

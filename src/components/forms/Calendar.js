@@ -35,20 +35,24 @@ export function Calendar({ localizer, initialMonth, ...pickerProps }) {
   const { colors } = useTheme();
   const [month, setMonth] = useState(initialMonth);
 
+  const renderStepButton = (labelKey, icon, monthCount) => (
+    <IconButton
+      icon={icon}
+      label={t(`common:calendar.${labelKey}`)}
+      onPress={() => setMonth(addMonths(month, monthCount))}
+    />
+  );
+
   return (
     <View className="gap-2">
-      <View className="flex-row items-center justify-between">
-        <IconButton
-          icon="chevron-back"
-          label={t("common:calendar.previousMonth")}
-          onPress={() => setMonth(addMonths(month, -1))}
-        />
-        <AppText variant="section">{formatDate(month, "monthYear")}</AppText>
-        <IconButton
-          icon="chevron-forward"
-          label={t("common:calendar.nextMonth")}
-          onPress={() => setMonth(addMonths(month, 1))}
-        />
+      <View className="flex-row items-center gap-1">
+        {renderStepButton("previousYear", "play-back-outline", -12)}
+        {renderStepButton("previousMonth", "chevron-back", -1)}
+        <AppText variant="row" className="flex-1 text-center">
+          {formatDate(month, "monthYear")}
+        </AppText>
+        {renderStepButton("nextMonth", "chevron-forward", 1)}
+        {renderStepButton("nextYear", "play-forward-outline", 12)}
       </View>
       <View className="-mx-3.5">
         <DateTimePicker

@@ -18,6 +18,7 @@ export function TextField({
   trailing,
   className,
   boxClassName,
+  inputClassName,
   onBlur,
   ...inputProps
 }) {
@@ -45,6 +46,7 @@ export function TextField({
           className={mergeClasses(
             "min-h-12 min-w-0 flex-1 px-0 py-3 font-medium text-[16px] text-primary",
             inputProps.multiline && "max-h-48 min-h-28",
+            inputClassName,
           )}
           style={INPUT_STYLE}
           textAlignVertical={inputProps.multiline ? "top" : "center"}

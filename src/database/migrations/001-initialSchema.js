@@ -140,7 +140,7 @@ CREATE TABLE attempts (
 );
 
 CREATE TABLE recordings (
-  id INTEGER PRIMARY KEY,
+  id INTEGER PRIMARY KEY AUTOINCREMENT,
   attempt_id TEXT NOT NULL REFERENCES attempts (id) ON DELETE CASCADE,
   step_id TEXT NOT NULL,
   channel_id TEXT NOT NULL,
