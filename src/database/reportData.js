@@ -12,7 +12,7 @@ const ATTEMPTS_QUERY = `SELECT * FROM attempts WHERE job_point_id IN (${JOB_POIN
   ORDER BY attempt_number`;
 const RECORDINGS_QUERY = `SELECT * FROM recordings WHERE attempt_id IN (${ATTEMPT_IDS}) ORDER BY id`;
 const MANUAL_SAMPLES_QUERY = `SELECT * FROM samples WHERE recording_id IN (${MANUAL_RECORDING_IDS}) ORDER BY offset_ms`;
-const PHOTOS_QUERY = `SELECT * FROM photos WHERE job_point_id IN (${JOB_POINT_IDS}) ORDER BY taken_at, rowid`;
+const PHOTOS_QUERY = `SELECT * FROM photos WHERE job_point_id IN (${JOB_POINT_IDS}) ORDER BY rowid`;
 const NOTES_QUERY = `SELECT * FROM notes WHERE job_point_id IN (${JOB_POINT_IDS})`;
 
 /** Runs `sql` for the whole job and returns a function from a value of `parentField` to its rows. */

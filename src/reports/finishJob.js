@@ -6,20 +6,18 @@ import { assertSignaturesUnchanged } from "../database/signatures";
 import { isJobFinished } from "../domain/jobStatus";
 import { UserFacingError } from "../domain/UserFacingError";
 import { createTaskQueue } from "../utils/createTaskQueue";
+import { memoizeByKey } from "../utils/memoizeByKey";
 import { buildReport } from "./html/buildReport";
 import { writePdf } from "./pdf/writePdf";
 import { createReportNumber } from "./reportNumber";
 import { createSignedHeader } from "./signedHeader";
 import { withNewJobFiles } from "./withNewJobFiles";
 
-const queuesByDatabase = new WeakMap();
+const getReportQueue = memoizeByKey(createTaskQueue);
 
-// Concurrent calls of expo-print can hang. A task that waited also sees the report that the previous one wrote.
+// A repeated call waits for the first one and then finds its report instead of writing another.
 function enqueueReportTask({ database }, task) {
-  if (!queuesByDatabase.has(database)) {
-    queuesByDatabase.set(database, createTaskQueue());
-  }
-  return queuesByDatabase.get(database)(task);
+  return getReportQueue(database)(task);
 }
 
 async function prepareFinishFields({ services, database }, job, finishedAt, createPath) {

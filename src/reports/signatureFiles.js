@@ -5,11 +5,11 @@ import palette from "../theme/palette.json";
 import { withNewJobFiles } from "./withNewJobFiles";
 
 /** Returns the job's signature rows with their `strokes`. */
-export async function loadSignatures({ services, database }, jobId) {
-  const signatures = await database.read((connection) => listSignatures(connection, jobId));
+export async function loadSignatures(connection, fileStorage, jobId) {
+  const signatures = await listSignatures(connection, jobId);
   const addStrokes = async (signature) => ({
     ...signature,
-    strokes: parseSignatureSvg(await services.fileStorage.readText(signature.svgPath)),
+    strokes: parseSignatureSvg(await fileStorage.readText(signature.svgPath)),
   });
   return Promise.all(signatures.map(addStrokes));
 }
@@ -21,7 +21,7 @@ function isSameSignature(first, second) {
 
 /** Makes `drafts` (`{ role, signerName, strokes }`) the job's signatures. An unchanged one keeps its file and date. */
 export async function storeSignatures({ services, database }, jobId, drafts, signedAt = getTimestamp()) {
-  const storedSignatures = await loadSignatures({ services, database }, jobId);
+  const storedSignatures = await database.read((connection) => loadSignatures(connection, services.fileStorage, jobId));
 
   async function writeSignature({ role, signerName, strokes }, svgPath) {
     await services.fileStorage.writeFile(svgPath, buildSignatureSvg(strokes, palette.fixed.signature));

@@ -1,6 +1,6 @@
 import { joinParts } from "../../domain/text";
 import { createLocalizer } from "../../locales/localizer";
-import { renderInstruments, renderProcedures, renderSignatures } from "./closingSections";
+import { renderClosingSections } from "./closingSections";
 import { renderHeader } from "./headerSection";
 import { markup } from "./markup";
 import { renderPointBlocks } from "./pointSection";
@@ -12,7 +12,7 @@ import { renderSummary } from "./summarySection";
  * any of the `blocks`.
  */
 export function buildReport(reportData) {
-  const { job, templates, signatures } = reportData;
+  const { job } = reportData;
   const localizer = createLocalizer(job.signedHeader);
   const { t } = localizer;
   const points = reportData.points.map((point, index) => ({ ...point, number: index + 1 }));
@@ -22,11 +22,10 @@ export function buildReport(reportData) {
   return {
     metadata: { title, creator: t("common:appName"), locale: localizer.locale, createdAt: job.finishedAt },
     blocks: [
-      renderHeader({ job, points, templates, signatures }, localizer),
+      renderHeader({ ...reportData, points }, localizer),
       ...(points.length > 1 ? [renderSummary(points, localizer)] : []),
       ...renderPointBlocks(points, localizer),
-      markup`${templates.length > 1 && renderProcedures(templates, localizer)}
-        <div class="unbroken">${renderInstruments(points, localizer)}${renderSignatures(job, signatures, localizer)}</div>`,
+      renderClosingSections({ ...reportData, points }, localizer),
     ],
     renderPart: (blocks) => markup`<!DOCTYPE html>
       <html lang="${localizer.language}">

@@ -49,20 +49,23 @@ function renderPointCard(point, photoRow, localizer) {
   </section>`;
 }
 
-function renderLocationHeading(point, previousPoint, { t }) {
+function renderLocationHeading(point, previousPoint, fallbackTitle) {
   if (previousPoint && previousPoint.locationPath.at(-1)?.id === point.locationPath.at(-1)?.id) {
     return null;
   }
-  return markup`<h2>${formatLocationPath(point.locationPath) || t("report:results")}</h2>`;
+  const title = formatLocationPath(point.locationPath) || fallbackTitle;
+  return title && markup`<h2>${title}</h2>`;
 }
 
 /** Returns the blocks of all points. Further rows of photos are blocks of their own, which bounds a block's size. */
 export function renderPointBlocks(points, localizer) {
   // A single point may break across pages, because moving it whole would leave the first page almost empty.
-  const className = points.length > 1 ? "unbroken" : "";
+  const isOnlyPoint = points.length === 1;
+  const className = isOnlyPoint ? "only-point" : "unbroken";
+  const fallbackTitle = isOnlyPoint ? null : localizer.t("report:results");
   return points.flatMap((point, index) => {
     const [firstPhotoRow, ...furtherPhotoRows] = renderPhotoRows(point, localizer);
-    const locationHeading = renderLocationHeading(point, points[index - 1], localizer);
+    const locationHeading = renderLocationHeading(point, points[index - 1], fallbackTitle);
     const renderFurtherRow = (photoRow) => markup`<section class="point unbroken">
       ${renderPointHeading(point, localizer.t("report:point.furtherPhotos"))}${photoRow}
     </section>`;

@@ -3,14 +3,14 @@ import { markup } from "./markup";
 
 const colors = palette.light;
 
-// A WebView may drop backgrounds, so every status is also a word and every box has a border. Spacing uses top margins
-// only, because a bottom margin at the end of a part can add a blank page.
+// A WebView may drop backgrounds, so every status is also a word and every box has a border. Blocks have no bottom
+// margin, because one at the end of a part can add a blank page.
 export const STYLESHEET = markup`
 * { box-sizing: border-box; margin: 0; padding: 0; min-width: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body {
   font: 8.5pt/1.35 -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif;
-  font-variant-ligatures: none; color: ${colors.primary}; overflow-wrap: anywhere;
+  padding: 0 1pt; font-variant-ligatures: none; color: ${colors.primary}; overflow-wrap: anywhere;
 }
 img { display: block; }
 h1 { font-size: 20pt; line-height: 1.2; font-weight: 800; letter-spacing: -0.5pt; }
@@ -19,7 +19,7 @@ h3 { font-size: 9.5pt; font-weight: 700; }
 .unbroken, .attempt, .photos, figure, tr { page-break-inside: avoid; }
 .muted, figcaption, th { font-size: 7.5pt; font-weight: 400; color: ${colors.secondary}; }
 .label, .outcome { font-weight: 700; }
-.remark { margin-top: 5pt; }
+.remark { margin-top: 8pt; }
 
 .pass { color: ${colors.pass}; --tint: ${colors.passTint}; }
 .fail, .finding-fail { color: ${colors.fail}; --tint: ${colors.failTint}; }
@@ -32,7 +32,7 @@ header {
 .title { flex: none; }
 .title p { margin-top: 2pt; }
 .company { flex: 1; text-align: right; }
-.company img { max-width: 150pt; max-height: 36pt; margin: 0 0 4pt auto; }
+.company img { max-width: 150pt; max-height: 32pt; margin: 0 0 4pt auto; }
 .notice {
   margin-top: 10pt; padding: 6pt 9pt; border: 0.75pt solid; border-radius: 6pt;
   color: ${colors.warning}; background: ${colors.warningTint};
@@ -53,6 +53,7 @@ th, td { padding: 4pt 8pt 4pt 0; border-bottom: 0.75pt solid ${colors.border}; t
 th:last-child, td:last-child { padding-right: 0; }
 
 .point { margin-top: 6pt; padding: 8pt 10pt; border: 0.75pt solid ${colors.border}; border-radius: 8pt; }
+.only-point { margin-top: 12pt; }
 .point-number { margin-right: 2pt; color: ${colors.secondary}; }
 .point h3 .muted { margin-left: 2pt; }
 .attempt { display: flex; gap: 12pt; }
@@ -72,11 +73,10 @@ th:last-child, td:last-child { padding-right: 0; }
 .chart-grid figure { display: inline-block; width: 33.3%; margin-top: 6pt; vertical-align: bottom; }
 .side-charts img, .chart-grid img { width: 100%; }
 .photos { display: flex; align-items: flex-end; gap: 6pt; margin-top: 6pt; }
-.photos figure { flex: 0 1 32.5%; }
 .photos img { max-width: 100%; max-height: 100pt; border-radius: 4pt; }
 .photos figcaption { margin-top: 2pt; font-size: 7pt; }
 
-.signatures { display: flex; gap: 32pt; margin-top: 10pt; }
+.signatures { display: flex; gap: 32pt; }
 .signatures > div { flex: 1; }
 .signature { height: 62pt; border-bottom: 0.75pt solid ${colors.primary}; }
 .signature img { width: 150pt; height: 60pt; }

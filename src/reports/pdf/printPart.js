@@ -1,8 +1,14 @@
 import { PDFDict, PDFName } from "@cantoo/pdf-lib";
+import { CancellationError, throwIfCancelled } from "../../utils/cancellation";
+import { createTaskQueue } from "../../utils/createTaskQueue";
+import { memoizeByKey } from "../../utils/memoizeByKey";
 import { loadPdf } from "./loadPdf";
 import { PAGE_MARGINS_PT } from "./pageLayout";
 
 const PRINT_TIMEOUT_MS = 90_000;
+
+// Concurrent calls of expo-print can hang.
+const getPrintQueue = memoizeByKey(createTaskQueue);
 
 async function printWithTimeout(printService, html, outputPath) {
   let timeoutId;
@@ -19,13 +25,25 @@ async function printWithTimeout(printService, html, outputPath) {
   }
 }
 
+/** A print cannot be stopped, so on cancellation it stays in the queue and only the wait for it ends. */
+function waitUnlessCancelled(printing, signal) {
+  return new Promise((resolve, reject) => {
+    const rejectAsCancelled = () => reject(new CancellationError());
+    signal?.addEventListener("abort", rejectAsCancelled);
+    printing.then(resolve, reject).finally(() => signal?.removeEventListener("abort", rejectAsCancelled));
+  });
+}
+
 function isFont(object) {
   return object instanceof PDFDict && object.get(PDFName.Type) === PDFName.Font;
 }
 
 /** Prints `html` to `outputPath`, checks the PDF and returns its page count. */
-export async function printPart({ printService, fileStorage }, html, outputPath) {
-  await printWithTimeout(printService, html, outputPath);
+export async function printPart({ printService, fileStorage }, html, outputPath, signal) {
+  throwIfCancelled(signal);
+  const enqueuePrint = getPrintQueue(printService);
+  const printing = enqueuePrint(() => printWithTimeout(printService, html, outputPath));
+  await waitUnlessCancelled(printing, signal);
   const pdf = await loadPdf(fileStorage, outputPath);
   // A WebView that fails to load the HTML reports no error and prints a page without text, which has no font.
   const hasText = pdf.context.enumerateIndirectObjects().some(([, object]) => isFont(object));

@@ -1,5 +1,4 @@
 import { TEMPORARY_DIRECTORY } from "../../domain/filePaths";
-import { throwIfCancelled } from "../../utils/cancellation";
 import { mergeParts } from "./mergeParts";
 import { printPart } from "./printPart";
 import { serializeMarkup, splitIntoParts } from "./reportParts";
@@ -11,9 +10,8 @@ async function printParts(services, report, workDirectory, { signal, onProgress 
   const stepCount = parts.length + 1;
   let pageCount = 0;
   for (const [partIndex, blocks] of parts.entries()) {
-    throwIfCancelled(signal);
     const html = await serializeMarkup(services.fileStorage, report.renderPart(blocks));
-    pageCount += await printPart(services, html, partPaths[partIndex]);
+    pageCount += await printPart(services, html, partPaths[partIndex], signal);
     onProgress?.({ fraction: (partIndex + 1) / stepCount });
   }
   return { partPaths, pageCount };

@@ -1,1 +1,4 @@
-export const signingRoutes = {};
+import { ReportPreviewScreen } from "./ReportPreviewScreen";
+import { SigningScreen } from "./SigningScreen";
+
+export const signingRoutes = { Signing: SigningScreen, ReportPreview: ReportPreviewScreen };

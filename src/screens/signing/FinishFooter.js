@@ -1,0 +1,31 @@
+import { Button } from "../../components/Button";
+import { HintStrip } from "../../components/HintStrip";
+import { useLocalizer } from "../../locales/useLocalizer";
+import { ReportProgress } from "./ReportProgress";
+
+export function FinishFooter({ finish, noticeId, onFinish }) {
+  const { t } = useLocalizer();
+
+  if (finish.isRunning) {
+    return <ReportProgress />;
+  }
+  return (
+    <>
+      {noticeId && (
+        <HintStrip
+          role="alert"
+          aria-live="polite"
+          tone="warning"
+          icon="alert-circle"
+          text={t(`signing:errors.${noticeId}`)}
+        />
+      )}
+      <Button
+        icon={finish.hasFailed ? "refresh" : "checkmark"}
+        label={t(finish.hasFailed ? "signing:retryFinish" : "signing:finish")}
+        haptic="capture"
+        onPress={onFinish}
+      />
+    </>
+  );
+}

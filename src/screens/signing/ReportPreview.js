@@ -1,0 +1,85 @@
+import { useNavigation } from "@react-navigation/native";
+import { useWindowDimensions, View } from "react-native";
+import { Button } from "../../components/Button";
+import { IconButton } from "../../components/IconButton";
+import { COLUMN_CLASSES } from "../../components/layout/ScreenFrame";
+import { StackScreen } from "../../components/layout/StackScreen";
+import { joinParts } from "../../domain/text";
+import { useLocalizer } from "../../locales/useLocalizer";
+import { regenerateReport } from "../../reports/finishJob";
+import { useAppContext } from "../../state/AppContext";
+import { mergeClasses } from "../../utils/mergeClasses";
+import { useJobMenu } from "../jobs/useJobMenu";
+import { OutcomeSummary } from "./OutcomeSummary";
+import { ReportProgress } from "./ReportProgress";
+import { ReportViewer } from "./ReportViewer";
+import { useReportSending } from "./useReportSending";
+import { useReportTask } from "./useReportTask";
+
+// Below this window height the page needs all the space, and Regenerate is reached through the menu.
+const MIN_SUMMARY_WINDOW_HEIGHT_PT = 500;
+
+function SendButtons({ job }) {
+  const { t } = useLocalizer();
+  const { shareReport, mailReport } = useReportSending(job);
+
+  return (
+    <View className="flex-row gap-2.5">
+      <Button className="flex-1" variant="tinted" icon="mail" label={t("signing:preview.mail")} onPress={mailReport} />
+      <Button className="flex-1" icon="share-outline" label={t("signing:preview.share")} onPress={shareReport} />
+    </View>
+  );
+}
+
+export function ReportPreview({ job }) {
+  const { t } = useLocalizer();
+  const navigation = useNavigation();
+  const context = useAppContext();
+  const hasSummary = useWindowDimensions().height >= MIN_SUMMARY_WINDOW_HEIGHT_PT;
+  const openMenu = useJobMenu(job);
+  const regenerate = useReportTask(async (options) => {
+    await regenerateReport(context, job.id, options);
+    context.stores.messageStore.getState().showSuccess("signing:preview.regenerated");
+  }, "signing:errors.regenerateFailed");
+
+  const menuOptions = [
+    {
+      icon: "grid",
+      title: t("signing:preview.showPoints"),
+      subtitle: t("signing:preview.showPointsDetail"),
+      value: () => navigation.navigate("JobOverview", { jobId: job.id }, { pop: true }),
+    },
+    {
+      icon: "refresh",
+      title: t("signing:preview.regenerate"),
+      subtitle: t("signing:preview.regenerateDetail"),
+      value: regenerate.run,
+    },
+  ];
+
+  return (
+    <StackScreen
+      title={job.title}
+      subtitle={joinParts([job.reportNumber, t("report:revision", { revision: job.revision })])}
+      headerAction={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t("common:actions.more")}
+          disabled={regenerate.isRunning}
+          onPress={() => openMenu(menuOptions)}
+        />
+      }
+      footer={regenerate.isRunning ? <ReportProgress /> : <SendButtons job={job} />}
+    >
+      {hasSummary && (
+        <View className={mergeClasses(COLUMN_CLASSES, "pb-3 pt-1")}>
+          <OutcomeSummary
+            outcomeCounts={job.outcomeCounts}
+            action={{ label: t("signing:preview.regenerate"), disabled: regenerate.isRunning, onPress: regenerate.run }}
+          />
+        </View>
+      )}
+      <ReportViewer job={job} onRegenerate={regenerate.run} />
+    </StackScreen>
+  );
+}

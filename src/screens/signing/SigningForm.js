@@ -1,0 +1,73 @@
+import { useNavigation } from "@react-navigation/native";
+import { useWindowDimensions, View } from "react-native";
+import { EmptyState } from "../../components/EmptyState";
+import { ScreenScrollView } from "../../components/layout/ScreenScrollView";
+import { StackScreen } from "../../components/layout/StackScreen";
+import { getTotalCount } from "../../domain/outcomes";
+import { SIGNATURE_ROLES } from "../../domain/signatureStrokes";
+import { joinParts } from "../../domain/text";
+import { useLocalizer } from "../../locales/useLocalizer";
+import { FinishFooter } from "./FinishFooter";
+import { OutcomeSummary } from "./OutcomeSummary";
+import { SignatureCard } from "./SignatureCard";
+import { useFinishJob } from "./useFinishJob";
+import { useSignatureForm } from "./useSignatureForm";
+import { useSigningLeaveGuard } from "./useSigningLeaveGuard";
+
+export function SigningForm({ job, signatures }) {
+  const { t } = useLocalizer();
+  const navigation = useNavigation();
+  const { width, height } = useWindowDimensions();
+  const { control, noticeId, hasFieldErrors, hasUnsavedStrokes, submitSignatures } = useSignatureForm(job, signatures);
+  const finish = useFinishJob(job.id);
+  useSigningLeaveGuard({ hasUnsavedStrokes, isFinishing: finish.isRunning });
+
+  const isLandscape = width > height;
+  const totalCount = getTotalCount(job.outcomeCounts);
+  const doneCount = totalCount - job.outcomeCounts.pending;
+  const isReady = totalCount > 0 && doneCount === totalCount;
+  const openOverview = () => navigation.push("JobOverview", { jobId: job.id });
+
+  return (
+    <StackScreen
+      title={t("signing:title")}
+      subtitle={joinParts([job.title, t("signing:pointProgress", { doneCount, count: totalCount })])}
+      footer={
+        isReady && (
+          <FinishFooter
+            finish={finish}
+            noticeId={hasFieldErrors ? "invalid" : noticeId}
+            onFinish={() => submitSignatures(finish.run)}
+          />
+        )
+      }
+    >
+      <ScreenScrollView>
+        <OutcomeSummary
+          outcomeCounts={job.outcomeCounts}
+          action={{ label: t("signing:review"), disabled: finish.isRunning, onPress: openOverview }}
+        />
+        {isReady ? (
+          <View className={isLandscape ? "flex-row gap-3" : "gap-3"}>
+            {SIGNATURE_ROLES.map((role) => (
+              <SignatureCard
+                key={role}
+                control={control}
+                role={role}
+                isDisabled={finish.isRunning}
+                className={isLandscape && "flex-1"}
+              />
+            ))}
+          </View>
+        ) : (
+          <EmptyState
+            illustration="reports"
+            title={t("signing:pending.title")}
+            message={t("signing:pending.message")}
+            action={{ label: t("signing:openJob"), onPress: () => navigation.popTo("JobOverview", { jobId: job.id }) }}
+          />
+        )}
+      </ScreenScrollView>
+    </StackScreen>
+  );
+}

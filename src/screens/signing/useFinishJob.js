@@ -1,0 +1,34 @@
+import { useState } from "react";
+import { Keyboard } from "react-native";
+import { finishJob } from "../../reports/finishJob";
+import { storeSignatures } from "../../reports/signatureFiles";
+import { useAppContext } from "../../state/AppContext";
+import { playHaptic } from "../../utils/haptics";
+import { useReportTask } from "./useReportTask";
+
+/** Returns `{ run, isRunning, hasFailed }`; `run(drafts)` stores the signatures and writes the report. */
+export function useFinishJob(jobId) {
+  const context = useAppContext();
+  const { chartCaptureStore, messageStore } = context.stores;
+  const [hasFailed, setHasFailed] = useState(false);
+
+  const { run, isRunning } = useReportTask(async ({ signal, onProgress }, drafts) => {
+    const onChartProgress = (doneCount, totalCount) =>
+      onProgress({ stage: "charts", fraction: doneCount / totalCount });
+    Keyboard.dismiss();
+    messageStore.getState().dismissMessage();
+    setHasFailed(false);
+    try {
+      await storeSignatures(context, jobId, drafts);
+      await chartCaptureStore.getState().captureMissingCharts(jobId, { signal, onProgress: onChartProgress });
+      onProgress({ fraction: 0 });
+      await finishJob(context, jobId, { signal, onProgress });
+      playHaptic("success");
+    } catch (error) {
+      setHasFailed(true);
+      throw error;
+    }
+  }, "signing:errors.finishFailed");
+
+  return { run, isRunning, hasFailed };
+}
