@@ -4,7 +4,7 @@ import { resolveProcedure } from "../procedures/resolveProcedure";
 import { getTimestamp } from "./getTimestamp";
 import { beginJobPointEdit } from "./jobLifeCycle";
 import { getJobPoint, updateJobPointStatus } from "./jobPoints";
-import { finishRecording, listRecordings, listRecordingsWithSamples } from "./recordings";
+import { finishOpenRecordings, listRecordingsWithSamples } from "./recordings";
 
 /** Returns the attempts of a job point, oldest first. */
 export function listAttempts(connection, jobPointId) {
@@ -51,10 +51,7 @@ async function evaluateStoredAttempt(connection, attempt) {
 
 async function closeAttempt(connection, attempt) {
   await beginJobPointEdit(connection, attempt.jobPointId);
-  const recordings = await listRecordings(connection, attempt.id);
-  for (const recording of recordings.filter(({ finishedAt }) => !finishedAt)) {
-    await finishRecording(connection, recording.id, { isPartial: true });
-  }
+  await finishOpenRecordings(connection, attempt.id);
   const evaluation = await evaluateStoredAttempt(connection, attempt);
   await connection.updateRow("attempts", attempt.id, { evaluation, finishedAt: getTimestamp() });
   return evaluation;

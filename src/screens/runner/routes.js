@@ -1,1 +1,3 @@
-export const runnerRoutes = {};
+import { RunnerScreen } from "./RunnerScreen";
+
+export const runnerRoutes = { Runner: RunnerScreen };

@@ -2,6 +2,7 @@ import { createStore } from "zustand/vanilla";
 import { getAttemptProgress, isLocationChange } from "../../database/attemptProgress";
 import { finishAttempt, startAttempt } from "../../database/attempts";
 import { setCurrentJobPoint } from "../../database/jobPoints";
+import { getJob } from "../../database/jobs";
 import { getSettings } from "../../database/settings";
 import { createTaskQueue } from "../../utils/createTaskQueue";
 import { createStepRun } from "./createStepRun";
@@ -16,7 +17,9 @@ import { createStepActions } from "./stepActions";
  * @typedef {object} RunnerState
  * @property {boolean} isFinished The point is complete. The other fields then keep the last step.
  * @property {boolean} isLocationChange
+ * @property {object} initialJob The job as it was when the point was opened.
  * @property {boolean} isEditingParameters
+ * @property {boolean} hasParameterDraft The parameter form has unsaved input.
  * @property {object | null} device That of the sensor store.
  * @property {Object<string, string>} deviceChannelIds The user's choices among matching channels.
  * @property {"sensor" | "manual" | null} chosenInputMode
@@ -32,6 +35,7 @@ import { createStepActions } from "./stepActions";
 
 const CLEARED_INPUT_STATE = {
   isEditingParameters: false,
+  hasParameterDraft: false,
   prompt: null,
   manualText: "",
   manualError: null,
@@ -41,10 +45,11 @@ const CLEARED_INPUT_STATE = {
 /** Reads the `initialState` of createRunnerStore. */
 export async function getInitialRunnerState(connection, jobPointId) {
   const progress = await getAttemptProgress(connection, jobPointId);
-  const { deviceChannelIds = {} } = await getSettings(connection);
+  const { deviceChannelIds } = await getSettings(connection);
   return {
     ...progress,
     deviceChannelIds,
+    initialJob: await getJob(connection, progress.jobPoint.jobId),
     isFinished: progress.jobPoint.status !== "pending",
     isLocationChange: await isLocationChange(connection, progress.jobPoint),
   };
@@ -71,13 +76,13 @@ export function createRunnerStore({ services, database, sensorStore, initialStat
   async function saveProgress(changes, operation) {
     const previousState = getState();
     const progress = await database.write(async (connection) => {
-      const { id: attemptId, stepIndex } = await startAttempt(connection, jobPointId);
+      const { id: attemptId } = await startAttempt(connection, jobPointId);
       await setCurrentJobPoint(connection, jobId, jobPointId);
-      await connection.updateRow("attempts", attemptId, { stepIndex, ...changes });
+      await connection.updateRow("attempts", attemptId, changes);
       await operation?.(connection, attemptId);
       if (changes.stepIndex === previousState.procedure.steps.length) {
         await finishAttempt(connection, attemptId);
-        return { isFinished: true };
+        return { isFinished: true, prompt: null };
       }
       return { ...(await getAttemptProgress(connection, jobPointId)), ...CLEARED_INPUT_STATE };
     });

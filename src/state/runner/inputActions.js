@@ -6,6 +6,7 @@ import { getChannelChoiceKey } from "./sensorInput";
 export function createInputActions({ database, getState, setState }) {
   return {
     chooseInputMode: (chosenInputMode) => setState({ chosenInputMode }),
+    setHasParameterDraft: (hasParameterDraft) => setState({ hasParameterDraft }),
     dismissPrompt: () => setState({ prompt: null }),
 
     /** Also fixes the input mode, so that a sensor that connects meanwhile does not close the keypad. */

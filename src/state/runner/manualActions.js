@@ -2,7 +2,7 @@ import { appendSamples, createRecording, finishRecording } from "../../database/
 import { parseDecimal } from "../../domain/decimals";
 import { getManualValueError } from "./manualValue";
 import { getActiveReading, listManualReadings, listStepRecordings } from "./runnerSelectors";
-import { shouldStartAutomatically, startAtPressure } from "./runStart";
+import { shouldStartAutomatically, startAtPressure, stopEarly } from "./runChecks";
 
 function hasValue(reading) {
   return reading.value !== null;
@@ -67,6 +67,6 @@ export function createManualActions(runner) {
     submitManualValue,
     /** Starts the countdown of a run that needs no start reading. */
     startManualRun: () => saveReadings(listManualReadings(getState()), { isFinal: false }),
-    stopManualRun: () => saveReadings(listManualReadings(getState()), { isFinal: true }),
+    requestManualStop: () => stopEarly(runner, () => saveReadings(listManualReadings(getState()), { isFinal: true })),
   };
 }

@@ -83,3 +83,14 @@ export function canRepeatZeroing(state, channel) {
   const earlierSteps = procedure.steps.slice(findZeroStepIndex(procedure, channel), stepIndex);
   return !isRunOpen(state) && earlierSteps.every((step) => step.channels.length === 0);
 }
+
+/** A failure is shown at once. Any result is shown before the system is returned to service, which depends on it. */
+export function hasInterimResult(state) {
+  const remainingSteps = state.procedure.steps.slice(state.stepIndex);
+  const isDecided = remainingSteps.every((step) => step.isMakeSafe && step.expectedAnswer === undefined);
+  return isDecided || (state.evaluation.result === "fail" && !isRunOpen(state));
+}
+
+export function acceptsSensor({ step }) {
+  return step.kind === "live_value" || step.kind === "timed_log" || step.zeroChannel !== null;
+}

@@ -1,7 +1,7 @@
 import { startAttempt } from "../../database/attempts";
 import { saveCompletedRecording } from "../../database/recordings";
 import { getSensorSource } from "../../recording/sensorSource";
-import { shouldStartAutomatically, startAtPressure } from "./runStart";
+import { shouldStartAutomatically, startAtPressure, stopEarly } from "./runChecks";
 import { readStepChannels } from "./sensorInput";
 
 const MIN_FREE_BYTE_COUNT = 50_000_000;
@@ -68,6 +68,11 @@ export function createSensorActions(runner) {
     }
   }
 
+  /** Ends the run with the samples so far, or retries its final write. */
+  function stopSensorRun() {
+    return getState().recorder.getState().stop();
+  }
+
   async function completeSensorRun() {
     const { recorderStatus, stepIndex } = getState();
     if (recorderStatus !== "finished") {
@@ -84,8 +89,8 @@ export function createSensorActions(runner) {
     captureReading,
     startSensorRun,
     completeSensorRun,
-    /** Ends the run with the samples so far, or retries its final write. */
-    stopSensorRun: () => getState().recorder.getState().stop(),
+    stopSensorRun,
+    requestSensorStop: () => stopEarly(runner, stopSensorRun),
     resumeSensorRun: () => getState().recorder.getState().resume(),
   };
 }

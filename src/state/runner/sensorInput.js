@@ -29,10 +29,16 @@ function getZeroOffset({ procedure, attempt, device }, step, { channel, deviceCh
   return offset?.deviceId === device.id && offset.deviceChannelId === deviceChannel?.id ? offset.value : null;
 }
 
+/** An interrupted run keeps its device channel, whatever has been chosen at other points since. */
+function getChosenChannelId({ recordings, device, deviceChannelIds }, step, channel) {
+  const recording = recordings.find(({ stepId, channelId }) => stepId === step.id && channelId === channel.id);
+  return recording?.device?.channel.id ?? deviceChannelIds[getChannelChoiceKey(device, channel)];
+}
+
 function bindChannel(state, step, channel) {
-  const { procedure, device, deviceChannelIds } = state;
+  const { procedure, device } = state;
   const { candidates } = matchChannel(channel, device, { maxIntervalMs: getMaxSensorIntervalMs(procedure, step.id) });
-  const chosenId = candidates.length === 1 ? candidates[0].id : deviceChannelIds[getChannelChoiceKey(device, channel)];
+  const chosenId = candidates.length === 1 ? candidates[0].id : getChosenChannelId(state, step, channel);
   const binding = { channel, candidates, deviceChannel: candidates.find(({ id }) => id === chosenId) ?? null };
   return { ...binding, zeroOffset: getZeroOffset(state, step, binding) };
 }

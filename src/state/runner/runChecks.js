@@ -1,4 +1,5 @@
 import { checkStartPressure } from "../../procedures/stepLimits";
+import { hasOwnLimits } from "../../procedures/templates";
 
 /** Calls `startRun`, or prompts first if a pressure hold that starts at `value` cannot pass. */
 export async function startAtPressure({ getState, setState }, value, startRun) {
@@ -8,6 +9,15 @@ export async function startAtPressure({ getState, setState }, value, startRun) {
     setState({ prompt: { kind: "startPressure", violation, proceed: startRun } });
   } else {
     await startRun();
+  }
+}
+
+/** Calls `stopRun`, or prompts first if the procedure has limits, which a run that ends early cannot pass. */
+export async function stopEarly({ getState, setState }, stopRun) {
+  if (hasOwnLimits(getState().procedure.template)) {
+    setState({ prompt: { kind: "earlyStop", proceed: stopRun } });
+  } else {
+    await stopRun();
   }
 }
 

@@ -1,0 +1,41 @@
+import { useEffect } from "react";
+import { useSensorStore } from "../../state/AppContext";
+import { acceptsSensor, getActiveReading, getInputMode, isSensorRunOpen } from "../../state/runner/runnerSelectors";
+import { AnswerStep } from "./AnswerStep";
+import { ManualCountdownStep } from "./ManualCountdownStep";
+import { ManualValueStep } from "./ManualValueStep";
+import { useRunnerStore } from "./RunnerContext";
+import { SensorRunStep } from "./SensorRunStep";
+import { SensorValueStep } from "./SensorValueStep";
+
+const STEP_VIEWS = {
+  answer: AnswerStep,
+  sensorValue: SensorValueStep,
+  sensorRun: SensorRunStep,
+  manualValue: ManualValueStep,
+  manualCountdown: ManualCountdownStep,
+};
+
+function getViewName(state) {
+  if (acceptsSensor(state) && getInputMode(state) === "sensor") {
+    return isSensorRunOpen(state) ? "sensorRun" : "sensorValue";
+  }
+  if (state.step.channels.length === 0) {
+    return "answer";
+  }
+  return getActiveReading(state) ? "manualValue" : "manualCountdown";
+}
+
+export function CurrentStep() {
+  const StepView = STEP_VIEWS[useRunnerStore(getViewName)];
+  const isSensorStep = useRunnerStore(acceptsSensor);
+  const reconnectLastDevice = useSensorStore((state) => state.reconnectLastDevice);
+
+  useEffect(() => {
+    if (isSensorStep) {
+      reconnectLastDevice();
+    }
+  }, [isSensorStep, reconnectLastDevice]);
+
+  return <StepView />;
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from "react-i18next";
+import { SegmentedControl } from "../../components/SegmentedControl";
+import { acceptsSensor, getInputMode, isRunOpen } from "../../state/runner/runnerSelectors";
+import { useRunnerActions, useRunnerStore } from "./RunnerContext";
+
+const INPUT_MODES = ["sensor", "manual"];
+
+/** "Sensor" or "Type in", on every step that accepts a sensor, until its run starts. */
+export function InputModeControl() {
+  const { t } = useTranslation("runner");
+  const isAvailable = useRunnerStore((state) => acceptsSensor(state) && !isRunOpen(state));
+  const inputMode = useRunnerStore(getInputMode);
+  const { chooseInputMode } = useRunnerActions();
+  const options = INPUT_MODES.map((value) => ({ value, label: t(`inputMode.${value}`) }));
+
+  return (
+    isAvailable && (
+      <SegmentedControl label={t("inputMode.label")} options={options} value={inputMode} onChange={chooseInputMode} />
+    )
+  );
+}

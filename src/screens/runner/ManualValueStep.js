@@ -1,0 +1,75 @@
+import { use } from "react";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { Keypad } from "../../components/Keypad";
+import { useLocalizer } from "../../locales/useLocalizer";
+import { getActiveReading, listManualReadings } from "../../state/runner/runnerSelectors";
+import { InputModeControl } from "./InputModeControl";
+import { ManualReading } from "./ManualReading";
+import { RunnerStoreContext, useRunnerActions } from "./RunnerContext";
+import { StepButton } from "./StepButton";
+import { StepLayout } from "./StepLayout";
+import { StepText } from "./StepText";
+import { useRunnerLayout } from "./useRunnerLayout";
+import { ValueTab } from "./ValueTab";
+
+function ReadingTabs({ readings, activeIndex }) {
+  const { t, localizeText, formatNumber } = useLocalizer();
+  const { selectReading } = useRunnerActions();
+  const hasOneChannel = readings.every(({ channel }) => channel.id === readings[0].channel.id);
+
+  return (
+    <View role="radiogroup" aria-label={t("runner:values")} className="flex-row gap-1.5">
+      {readings.map(({ index, channel, role, value }) => {
+        const valueText = value === null ? "" : formatNumber(value);
+        return (
+          <ValueTab
+            key={index}
+            label={hasOneChannel ? t(`common:statistic.${role}`) : localizeText(channel.label)}
+            valueText={valueText}
+            unit={channel.unit}
+            isSelected={index === activeIndex}
+            onPress={() => index !== activeIndex && selectReading(index, valueText)}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+/** The keypad, for a single value or for the readings of a timed run that are due. */
+export function ManualValueStep() {
+  const { t, locale, decimalSeparator } = useLocalizer();
+  const { isShort } = useRunnerLayout();
+  const state = useStore(use(RunnerStoreContext));
+  const { pressKey, submitManualValue } = state.actions;
+  const reading = getActiveReading(state);
+  // A start reading cannot be corrected afterwards, because the end reading is evaluated against it.
+  const editableReadings = listManualReadings(state).filter(({ isDue, role }) => isDue && role !== "start");
+  const buttonProps =
+    reading.role === "start"
+      ? { icon: "play", label: t("runner:run.start") }
+      : { trailingIcon: "arrow-forward", label: t("common:actions.next") };
+
+  const controls = (
+    <>
+      <InputModeControl />
+      {editableReadings.length > 1 && <ReadingTabs readings={editableReadings} activeIndex={reading.index} />}
+      <Keypad
+        decimalSeparator={decimalSeparator}
+        isCompact={isShort}
+        onKeyPress={(key) => pressKey(key, decimalSeparator)}
+      />
+    </>
+  );
+  const submitButton = <StepButton key={reading.index} {...buttonProps} onPress={() => submitManualValue(locale)} />;
+
+  return (
+    <StepLayout hasKeypad controls={controls} actions={submitButton}>
+      <View className="grow justify-center gap-2">
+        <ManualReading reading={reading} />
+        <StepText variant="caption" className="text-center" />
+      </View>
+    </StepLayout>
+  );
+}

@@ -1,0 +1,42 @@
+import { use } from "react";
+import { View } from "react-native";
+import { AppText } from "../../components/AppText";
+import { Icon } from "../../components/Icon";
+import { Touchable } from "../../components/Touchable";
+import { mergeClasses } from "../../utils/mergeClasses";
+import { PointActionsContext } from "./RunnerContext";
+
+export function PointActionRow() {
+  return (
+    <View className="flex-row gap-1.5">
+      {use(PointActionsContext).map(({ icon, label, name, count, isDimmed, onPress }) => (
+        <Touchable
+          key={icon}
+          aria-label={name}
+          className={mergeClasses(
+            "min-h-14 flex-1 items-center justify-center gap-0.5 rounded-control px-0.5 py-1.5",
+            isDimmed ? "bg-primary/5" : "bg-primary/10",
+          )}
+          onPress={onPress}
+        >
+          <Icon name={`${icon}-outline`} size={22} tone={isDimmed ? "neutralMark" : "primary"} />
+          <AppText
+            variant="small"
+            tone={isDimmed ? "secondary" : "primary"}
+            className="text-center"
+            maxFontSizeMultiplier={1.15}
+          >
+            {label}
+          </AppText>
+          {count > 0 && (
+            <View className="absolute right-1.5 top-1.5 min-w-[18px] items-center rounded-full bg-accentFill px-1 py-px">
+              <AppText variant="small" tone="white" allowFontScaling={false}>
+                {count}
+              </AppText>
+            </View>
+          )}
+        </Touchable>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "../../components/AppText";
+import { EntranceView } from "../../components/EntranceView";
+import { HintStrip } from "../../components/HintStrip";
+import { IconTile } from "../../components/IconTile";
+import { formatLocationPath } from "../../domain/text";
+import { useRunnerStore } from "./RunnerContext";
+
+function LocationBanner({ locationPath }) {
+  const { t } = useTranslation("runner");
+
+  return (
+    <EntranceView fromScale={0.9}>
+      <View accessible className="flex-row items-center gap-3 rounded-card bg-accentFill p-3">
+        <IconTile icon="walk" tone="white" />
+        <View className="flex-1">
+          <AppText variant="label" tone="white">
+            {t("briefing.goTo")}
+          </AppText>
+          <AppText variant="section" tone="white">
+            {formatLocationPath(locationPath.slice(-2))}
+          </AppText>
+        </View>
+      </View>
+    </EntranceView>
+  );
+}
+
+/** What the user needs to know on arriving at a point: that it is in another room, and its planning notes. */
+export function PointBriefing() {
+  const { t } = useTranslation("runner");
+  const { locationPath, planningNotes } = useRunnerStore((state) => state.jobPoint);
+  const isFirstStep = useRunnerStore((state) => state.stepIndex === 0);
+  const isLocationChange = useRunnerStore((state) => state.isLocationChange);
+
+  if (!isFirstStep) {
+    return null;
+  }
+  return (
+    <>
+      {isLocationChange && <LocationBanner locationPath={locationPath} />}
+      {planningNotes ? <HintStrip icon="clipboard" text={t("briefing.notes")} detail={planningNotes} /> : null}
+    </>
+  );
+}

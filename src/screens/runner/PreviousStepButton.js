@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+import { IconButton } from "../../components/IconButton";
+import { canGoBack } from "../../state/runner/runnerSelectors";
+import { useAction } from "../../state/useAction";
+import { useRunnerActions, useRunnerStore } from "./RunnerContext";
+
+export function PreviousStepButton() {
+  const { t } = useTranslation("runner");
+  const isAvailable = useRunnerStore(canGoBack);
+  const { run } = useAction(useRunnerActions().goBack);
+
+  if (!isAvailable) {
+    return null;
+  }
+  return (
+    <IconButton
+      icon="arrow-undo-outline"
+      label={t("step.previous")}
+      className="h-auto min-h-14 w-14 rounded-control bg-primary/10"
+      onPress={run}
+    />
+  );
+}

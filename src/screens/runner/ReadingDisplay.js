@@ -1,0 +1,29 @@
+import { View } from "react-native";
+import { AppText } from "../../components/AppText";
+import { Reading } from "../../components/Reading";
+import { useRunnerLayout } from "./useRunnerLayout";
+
+export const MISSING_VALUE_TEXT = "––";
+
+/** The large value of the runner, between an optional `label` and the badges `children`. */
+export function ReadingDisplay({ label, valueText, unit, isStale = false, children }) {
+  const { isShort } = useRunnerLayout();
+
+  return (
+    <View>
+      {label ? (
+        <AppText variant="strong" tone="secondary" className="text-center">
+          {label}
+        </AppText>
+      ) : null}
+      <Reading
+        valueText={valueText || MISSING_VALUE_TEXT}
+        unit={unit}
+        isStale={isStale || !valueText}
+        maxFontSize={isShort ? 56 : 96}
+        className="justify-center"
+      />
+      <View className="min-h-[25px] flex-row flex-wrap justify-center gap-1.5">{children}</View>
+    </View>
+  );
+}

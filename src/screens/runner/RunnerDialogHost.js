@@ -1,0 +1,39 @@
+import { useIsFocused } from "@react-navigation/native";
+import { View } from "react-native";
+import { ThemeScope } from "../../theme/ThemeScope";
+import { InterruptionDialog } from "./InterruptionDialog";
+import { PromptDialog } from "./PromptDialog";
+import { useRunnerStore } from "./RunnerContext";
+import { useConditionHaptic } from "./useConditionHaptic";
+
+function isInterrupted({ recorderStatus }) {
+  return recorderStatus === "lost" || recorderStatus === "interrupted";
+}
+
+function needsDecision(state) {
+  return state.prompt !== null || isInterrupted(state);
+}
+
+/**
+ * Shows the dialog that the runner's state calls for over `children`, in the colour `scheme` of the app's other dialogs.
+ * It waits while another screen is on top, whose back button it would otherwise intercept.
+ */
+export function RunnerDialogHost({ scheme, children }) {
+  const isFocused = useIsFocused();
+  const hasDialog = useRunnerStore(needsDecision) && isFocused;
+  const prompt = useRunnerStore((state) => state.prompt);
+  useConditionHaptic(needsDecision, "warning");
+
+  return (
+    <>
+      <View aria-hidden={hasDialog} collapsable={false} className="flex-1">
+        {children}
+      </View>
+      {hasDialog && (
+        <ThemeScope scheme={scheme} className="absolute inset-0">
+          {prompt ? <PromptDialog prompt={prompt} /> : <InterruptionDialog />}
+        </ThemeScope>
+      )}
+    </>
+  );
+}

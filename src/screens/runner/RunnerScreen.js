@@ -1,0 +1,40 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { useTranslation } from "react-i18next";
+import { QueryScreen } from "../../components/layout/StackScreen";
+import { getInitialRunnerState } from "../../state/runner/createRunnerStore";
+import { useNewRunnerStore } from "../../state/runner/useNewRunnerStore";
+import { useDatabaseQuery } from "../../state/useDatabaseQuery";
+import { ThemeScope, useTheme } from "../../theme/ThemeScope";
+import { RunnerStoreContext } from "./RunnerContext";
+import { RunnerDialogHost } from "./RunnerDialogHost";
+import { RunnerView } from "./RunnerView";
+
+// The store keeps itself current, so the samples are not read again after every write.
+const QUERY_OPTIONS = { staleTime: "static" };
+
+function RunnerStoreProvider({ initialState, children }) {
+  return <RunnerStoreContext value={useNewRunnerStore(initialState)}>{children}</RunnerStoreContext>;
+}
+
+export function RunnerScreen({ route }) {
+  const { t } = useTranslation("runner");
+  const { scheme } = useTheme();
+  const isFocused = useIsFocused();
+  const query = useDatabaseQuery(getInitialRunnerState, [route.params.jobPointId], QUERY_OPTIONS);
+
+  return (
+    <ThemeScope scheme="dark" className="flex-1 bg-background">
+      {isFocused && <StatusBar style="light" />}
+      <QueryScreen query={query} title={t("title")}>
+        {(initialState) => (
+          <RunnerStoreProvider key={initialState.jobPoint.id} initialState={initialState}>
+            <RunnerDialogHost scheme={scheme}>
+              <RunnerView />
+            </RunnerDialogHost>
+          </RunnerStoreProvider>
+        )}
+      </QueryScreen>
+    </ThemeScope>
+  );
+}

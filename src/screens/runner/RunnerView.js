@@ -1,0 +1,58 @@
+import { useKeepAwake } from "expo-keep-awake";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RadialGlow } from "../../components/RadialGlow";
+import { hasRunEnded, isRunOpen, needsParameters } from "../../state/runner/runnerSelectors";
+import { CurrentStep } from "./CurrentStep";
+import { ParametersForm } from "./ParametersForm";
+import { PointActionsContext, useRunnerStore } from "./RunnerContext";
+import { RunnerHeader } from "./RunnerHeader";
+import { useConditionHaptic } from "./useConditionHaptic";
+import { usePointActions } from "./usePointActions";
+import { useQuantityStyle } from "./useQuantityStyle";
+import { useRunnerExit } from "./useRunnerExit";
+import { useRunnerLayout } from "./useRunnerLayout";
+
+function WakeLock() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+function MeasuringSurface() {
+  const insets = useSafeAreaInsets();
+  const { isLandscape } = useRunnerLayout();
+  const { color } = useQuantityStyle();
+  const stepIndex = useRunnerStore((state) => state.stepIndex);
+
+  return (
+    <View className="flex-1">
+      <RadialGlow
+        color={color}
+        opacity={0.32}
+        centerX={isLandscape ? 30 : 50}
+        centerY={22}
+        radius={isLandscape ? 60 : 75}
+      />
+      <View className="flex-1" style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
+        <View className="px-4">
+          <RunnerHeader />
+        </View>
+        <CurrentStep key={stepIndex} />
+      </View>
+    </View>
+  );
+}
+
+export function RunnerView() {
+  const isAskingParameters = useRunnerStore(needsParameters);
+  const hasOpenRun = useRunnerStore(isRunOpen);
+  const pointActions = usePointActions(useRunnerExit());
+  useConditionHaptic(hasRunEnded, "success");
+
+  return (
+    <PointActionsContext value={pointActions}>
+      {hasOpenRun && <WakeLock />}
+      {isAskingParameters ? <ParametersForm /> : <MeasuringSurface />}
+    </PointActionsContext>
+  );
+}

@@ -1,0 +1,77 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSensorStore } from "../../state/AppContext";
+import { hasFreshReadings } from "../../state/runner/sensorInput";
+import { ChannelChoice } from "./ChannelChoice";
+import { CountdownRing } from "./CountdownRing";
+import { InputModeControl } from "./InputModeControl";
+import { LiveReading } from "./LiveReading";
+import { LiveRun } from "./LiveRun";
+import { useRunnerActions, useRunnerStore } from "./RunnerContext";
+import { ConnectionNotice } from "./SensorNotices";
+import { SensorProblem, SensorProblemButton } from "./SensorProblem";
+import { StepButton } from "./StepButton";
+import { StepLayout } from "./StepLayout";
+import { StepText } from "./StepText";
+import { useRunnerLayout } from "./useRunnerLayout";
+import { useSensorInput } from "./useSensorInput";
+
+function SensorActionButton({ step, sensorInput }) {
+  const { t } = useTranslation("runner");
+  const { zeroSensor, captureReading, startSensorRun } = useRunnerActions();
+  const isReady = useSensorStore((state) => hasFreshReadings(sensorInput, state.readings));
+  const { problem } = sensorInput;
+  const buttonPropsByKind = {
+    checkbox: { icon: "locate", label: t("sensor.zero"), onPress: zeroSensor },
+    live_value: { trailingIcon: "arrow-forward", label: t("common:actions.next"), onPress: captureReading },
+    timed_log: { icon: "play", label: t("run.start"), onPress: startSensorRun },
+  };
+
+  if (problem && problem.kind !== "channelChoice") {
+    return <SensorProblemButton problem={problem} />;
+  }
+  return <StepButton disabled={!isReady} {...buttonPropsByKind[step.kind]} />;
+}
+
+function SensorValue({ step, sensorInput: { bindings, problem } }) {
+  const { isShort } = useRunnerLayout();
+
+  if (problem) {
+    return <SensorProblem problem={problem} />;
+  }
+  if (step.kind === "timed_log") {
+    return <LiveRun step={step} bindings={bindings} hasChart={!isShort} />;
+  }
+  return (
+    <View className="grow justify-center">
+      <LiveReading step={step} binding={bindings[0]} />
+    </View>
+  );
+}
+
+/** The live value that the user zeroes, captures, or starts a run at. */
+export function SensorValueStep() {
+  const step = useRunnerStore((state) => state.step);
+  const sensorInput = useSensorInput(step);
+  const ambiguousBindings = sensorInput.bindings.filter(({ candidates }) => candidates.length > 1);
+  const controls = (
+    <>
+      <StepText />
+      <InputModeControl />
+      {ambiguousBindings.map((binding) => (
+        <ChannelChoice key={binding.channel.id} binding={binding} />
+      ))}
+    </>
+  );
+
+  return (
+    <StepLayout
+      accessory={step.kind === "timed_log" && <CountdownRing remainingSec={step.durationSec} />}
+      controls={controls}
+      actions={<SensorActionButton step={step} sensorInput={sensorInput} />}
+    >
+      <ConnectionNotice />
+      <SensorValue step={step} sensorInput={sensorInput} />
+    </StepLayout>
+  );
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Badge } from "../../components/Badge";
+import { createStabilityDetector } from "../../domain/stability";
+import { convertReading } from "../../recording/sensorSource";
+import { useSensorStore } from "../../state/AppContext";
+import { playHaptic } from "../../utils/haptics";
+
+export function StabilityBadge({ binding: { channel, deviceChannel, zeroOffset } }) {
+  const { t } = useTranslation("runner");
+  const navigation = useNavigation();
+  const subscribeToReadings = useSensorStore((state) => state.subscribeToReadings);
+  const [isStable, setIsStable] = useState(false);
+
+  useEffect(() => {
+    const addSample = createStabilityDetector(channel.decimalCount);
+    return subscribeToReadings(({ channelId, value }) => {
+      if (channelId === deviceChannel.id) {
+        setIsStable(addSample({ offsetMs: performance.now(), value: convertReading(value, channel, zeroOffset) }));
+      }
+    });
+  }, [subscribeToReadings, channel, deviceChannel.id, zeroOffset]);
+
+  useEffect(() => {
+    if (isStable && navigation.isFocused()) {
+      playHaptic("success");
+    }
+  }, [isStable, navigation]);
+
+  return isStable ? (
+    <Badge icon="lock-closed" tone="accent" label={t("sensor.stable")} />
+  ) : (
+    <Badge icon="pulse" label={t("sensor.settling")} />
+  );
+}

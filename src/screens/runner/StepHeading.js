@@ -1,0 +1,28 @@
+import { View } from "react-native";
+import { AppText } from "../../components/AppText";
+import { EntranceView } from "../../components/EntranceView";
+import { useLocalizer } from "../../locales/useLocalizer";
+import { useRunnerStore } from "./RunnerContext";
+
+const TEXT_STYLE = { flex: 1 };
+
+/** The position and title of the current step, with `children` on its right. */
+export function StepHeading({ children }) {
+  const { t, localizeText } = useLocalizer();
+  const step = useRunnerStore((state) => state.step);
+  const steps = useRunnerStore((state) => state.procedure.steps);
+
+  return (
+    <View className="flex-row items-center gap-2.5 pl-1">
+      <EntranceView fromX={28} style={TEXT_STYLE}>
+        <AppText variant="caption">
+          {t("runner:step.position", { stepNumber: steps.indexOf(step) + 1, stepCount: steps.length })}
+        </AppText>
+        <AppText role="heading" aria-live="polite" variant="row" className="text-[17px] leading-[22px]">
+          {localizeText(step.title)}
+        </AppText>
+      </EntranceView>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import { EntranceView } from "../../components/EntranceView";
+import { useDockBottomMargin } from "../../components/layout/BottomDock";
+import { FloatingPanel } from "../../components/layout/FloatingPanel";
+import { COLUMN_WIDTH_PT, GUTTER_PT } from "../../theme/tokens";
+import { mergeClasses } from "../../utils/mergeClasses";
+import { InterimResult } from "./InterimResult";
+import { PointActionMenu } from "./PointActionMenu";
+import { PointActionRow } from "./PointActionRow";
+import { PointBriefing } from "./PointBriefing";
+import { PreviousStepButton } from "./PreviousStepButton";
+import { StepHeading } from "./StepHeading";
+import { useRunnerLayout } from "./useRunnerLayout";
+
+const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1, alignItems: "center" },
+  surface: {
+    flexGrow: 1,
+    width: "100%",
+    maxWidth: COLUMN_WIDTH_PT,
+    gap: 8,
+    paddingHorizontal: GUTTER_PT,
+    paddingVertical: 6,
+  },
+});
+
+/**
+ * The measuring surface with `children`, and the control panel: below it, or beside it in landscape. The panel holds
+ * the step's heading with `accessory`, then `controls`, the point actions, and the buttons `actions`.
+ */
+export function StepLayout({ accessory, controls, actions, hasKeypad = false, children }) {
+  const { isLandscape, isShort } = useRunnerLayout();
+  const hasActionMenu = hasKeypad && isShort;
+
+  return (
+    <View
+      className={mergeClasses("flex-1", isLandscape && "flex-row")}
+      style={{ paddingBottom: useDockBottomMargin() }}
+    >
+      <ScrollView className="min-h-24 flex-1" contentContainerStyle={styles.scrollContent} alwaysBounceVertical={false}>
+        <EntranceView fromY={14} style={styles.surface}>
+          {/* The keypad leaves little room, and the value that is being typed must stay in view. */}
+          {hasKeypad && children}
+          <PointBriefing />
+          <InterimResult />
+          {!hasKeypad && children}
+        </EntranceView>
+      </ScrollView>
+      <View
+        className={mergeClasses(
+          "shrink px-2.5",
+          isLandscape ? "w-1/2 max-w-[440px] justify-center" : "w-full max-w-column self-center",
+        )}
+      >
+        <FloatingPanel className={mergeClasses("shrink", hasKeypad && "gap-2")}>
+          <ScrollView className="grow-0" alwaysBounceVertical={false}>
+            <View className={hasKeypad ? "gap-2" : "gap-2.5"}>
+              <StepHeading>{hasActionMenu ? <PointActionMenu /> : accessory}</StepHeading>
+              {controls}
+              {!hasActionMenu && <PointActionRow />}
+            </View>
+          </ScrollView>
+          <View className="flex-row gap-2">
+            <PreviousStepButton />
+            {actions}
+          </View>
+        </FloatingPanel>
+      </View>
+    </View>
+  );
+}

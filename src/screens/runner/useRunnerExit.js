@@ -1,0 +1,71 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { use, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useDialogs } from "../../components/dialogs/useDialogs";
+import { useLeaveGuard } from "../../components/forms/useLeaveGuard";
+import { useAppContext } from "../../state/AppContext";
+import { isRunOpen, isSensorRunOpen } from "../../state/runner/runnerSelectors";
+import { RunnerStoreContext, useRunnerStore } from "./RunnerContext";
+
+function needsLeaveConfirmation(state) {
+  return !state.isFinished && (isRunOpen(state) || state.manualText !== "" || state.hasParameterDraft);
+}
+
+function getLeaveMessageKey(state) {
+  if (!isSensorRunOpen(state)) {
+    return "leave.manualMessage";
+  }
+  const { status, isFlushFailing } = state.recorder.getState();
+  return isFlushFailing || status === "saveFailed" ? "leave.unsavedMessage" : "leave.sensorMessage";
+}
+
+/**
+ * Opens the result of a finished point, and asks before the user leaves a run or unsaved input. Returns
+ * `allowLeaving()`, and `deferResult(task)`, which keeps the runner on screen until the dialogs of `task` have closed.
+ */
+export function useRunnerExit() {
+  const { t } = useTranslation("runner");
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { confirmAction, confirmDiscard } = useDialogs();
+  const { chartCaptureStore } = useAppContext().stores;
+  const store = use(RunnerStoreContext);
+  const isFinished = useRunnerStore((state) => state.isFinished);
+  const [openTaskCount, setOpenTaskCount] = useState(0);
+  const shouldOpenResult = isFinished && isFocused && openTaskCount === 0;
+
+  useEffect(() => {
+    if (shouldOpenResult) {
+      const { id: jobPointId, jobId } = store.getState().jobPoint;
+      navigation.replace("PointResult", { jobId, jobPointId, isNew: true });
+      // Finishing the job captures whatever is still missing, and reports a failure then.
+      chartCaptureStore
+        .getState()
+        .captureMissingCharts(jobId)
+        .catch(() => {});
+    }
+  }, [shouldOpenResult, store, navigation, chartCaptureStore]);
+
+  function deferResult(task) {
+    setOpenTaskCount((count) => count + 1);
+    return Promise.resolve(task()).finally(() => setOpenTaskCount((count) => count - 1));
+  }
+
+  function confirmLeave() {
+    const state = store.getState();
+    if (!isSensorRunOpen(state) && (state.manualText !== "" || state.hasParameterDraft)) {
+      return confirmDiscard();
+    }
+    return confirmAction({
+      icon: "timer",
+      tone: "warning",
+      title: t("leave.title"),
+      message: t(getLeaveMessageKey(state)),
+      confirmLabel: t("leave.confirm"),
+      cancelLabel: t("leave.cancel"),
+    });
+  }
+
+  const allowLeaving = useLeaveGuard(useRunnerStore(needsLeaveConfirmation), () => deferResult(confirmLeave));
+  return { allowLeaving, deferResult };
+}
