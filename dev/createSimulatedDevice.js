@@ -9,6 +9,7 @@ export function createSimulatedDevice() {
     cameraPermission: "granted",
     libraryPermission: "granted",
     isSharingAvailable: true,
+    isFileAccessStalled: false,
     isPrintingFailing: false,
     isReadingFailing: false,
     isWritingFailing: false,

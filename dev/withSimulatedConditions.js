@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from "../src/utils/cancellation";
+
 /** Wraps `services` so that they report the faults and limits that are set in `simulatedDevice`. */
 export function withSimulatedConditions(services, simulatedDevice) {
   const { fileStorage, printService, sharingService, mailService, photoService } = services;
@@ -10,6 +12,13 @@ export function withSimulatedConditions(services, simulatedDevice) {
       }
       return operation(...parameters);
     };
+  }
+
+  async function openReader(path) {
+    while (getConditions().isFileAccessStalled) {
+      await yieldToEventLoop();
+    }
+    return fileStorage.openReader(path);
   }
 
   function limitPermission(getStatus) {
@@ -33,6 +42,7 @@ export function withSimulatedConditions(services, simulatedDevice) {
     openDatabase,
     fileStorage: {
       ...fileStorage,
+      openReader,
       getFreeByteCount: async () => Math.min(getConditions().freeByteCount, await fileStorage.getFreeByteCount()),
     },
     printService: { printToFile: failWhen("isPrintingFailing", printService.printToFile) },

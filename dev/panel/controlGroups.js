@@ -36,6 +36,11 @@ export function getControlGroups({ fakeSensor, simulatedDevice }) {
       options: { Available: true, Unavailable: false },
       applyValue: setCondition("isSharingAvailable"),
     },
+    {
+      title: "File access",
+      options: { Working: false, Stalled: true },
+      applyValue: setCondition("isFileAccessStalled"),
+    },
     { title: "Printing", options: failureOptions, applyValue: setCondition("isPrintingFailing") },
     { title: "Database writes", options: failureOptions, applyValue: setCondition("isWritingFailing") },
     { title: "Database reads", options: failureOptions, applyValue: setCondition("isReadingFailing") },

@@ -6,6 +6,7 @@ import { openDatabase } from "../../src/services/openDatabase";
 import { resizeImage } from "../../src/services/resizeImage";
 import { systemSettings } from "../../src/services/systemSettings";
 import { BrowserPdfView } from "./BrowserPdfView";
+import { createBrowserBackupFiles } from "./createBrowserBackupFiles";
 import { createBrowserFileStorage } from "./createBrowserFileStorage";
 import { FakeCameraView } from "./FakeCameraView";
 
@@ -57,12 +58,13 @@ export async function createBrowserServices({ logEvent }) {
     openDatabase,
     createId: randomUUID,
     fileStorage,
+    backupFiles: createBrowserBackupFiles(fileStorage),
     printService: { printToFile },
     sharingService: { isAvailable, shareFile: downloadFile },
     mailService: { isAvailable, composeMail },
     photoService: { getPermission, requestPermission: getPermission, pickImages, saveResizedImage },
     systemSettings: {
-      getLocale: systemSettings.getLocale,
+      ...systemSettings,
       openAppSettings: async () => logEvent("Opened the app settings"),
       openBluetoothSettings: async () => logEvent("Opened the Bluetooth settings"),
       openLocationSettings: async () => logEvent("Opened the location settings"),

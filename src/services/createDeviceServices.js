@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { BleManager } from "react-native-ble-plx";
 import { createSensorService } from "../sensors/SensorService";
+import { backupFiles } from "./backupFiles";
 import { CameraView } from "./CameraView";
 import { captureView } from "./captureView";
 import { fileStorage } from "./fileStorage";
@@ -19,6 +20,7 @@ export function createDeviceServices() {
     openDatabase,
     createId: randomUUID,
     fileStorage,
+    backupFiles,
     printService,
     sharingService,
     mailService,

@@ -1,3 +1,4 @@
+import Constants from "expo-constants";
 import { getCalendars, getLocales } from "expo-localization";
 import { Linking, Platform } from "react-native";
 
@@ -8,6 +9,7 @@ function openSettingsPage(androidIntentAction) {
 
 /** @type {import("./types").SystemSettings} */
 export const systemSettings = {
+  appVersion: Constants.expoConfig.version,
   getLocale() {
     const [{ languageTag, decimalSeparator }] = getLocales();
     const [{ timeZone }] = getCalendars();

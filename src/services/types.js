@@ -6,6 +6,7 @@
  * @property {() => Promise<object>} openDatabase Opens the app's database as an expo-sqlite `SQLiteDatabase`.
  * @property {() => string} createId Returns a random UUID.
  * @property {FileStorage} fileStorage
+ * @property {BackupFiles} backupFiles
  * @property {PrintService} printService
  * @property {SharingService} sharingService
  * @property {MailService} mailService
@@ -48,6 +49,14 @@
  */
 
 /**
+ * @typedef {object} BackupFiles
+ * @property {(path: string) => Promise<object>} createDatabaseFile Returns an empty `SQLiteDatabase`, whose file is
+ *   complete after `closeAsync`.
+ * @property {(path: string) => Promise<object>} openDatabaseFile Changes to the database may or may not reach the file.
+ * @property {() => Promise<{ byteCount: number, copyTo: (path: string) => Promise<void> } | null>} pickFile
+ */
+
+/**
  * @typedef {object} PrintService
  * @property {(html: string, outputPath: string, marginsPt: object) => Promise<void>} printToFile Writes an A4 PDF. It
  *   applies `marginsPt` (`{ top, right, bottom, left }`) itself, so `html` has a `<head>` but no `@page` rule.
@@ -79,6 +88,7 @@
 
 /**
  * @typedef {object} SystemSettings
+ * @property {string} appVersion
  * @property {() => { languageTag: string, decimalSeparator: string, timeZone: string }} getLocale
  * @property {() => Promise<void>} openAppSettings
  * @property {() => Promise<void>} openBluetoothSettings

@@ -43,6 +43,7 @@ export function createNodeFileStorage(rootDirectory) {
 
   return {
     getAbsolutePath,
+    prepareTarget,
     listFiles,
     openReader,
     openWriter,

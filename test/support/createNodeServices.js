@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
+import { createNodeBackupFiles } from "./createNodeBackupFiles";
 import { createNodeFileStorage } from "./createNodeFileStorage";
 import { openNodeDatabase } from "./openNodeDatabase";
 import { createChromiumPrintService, createFakePrintService } from "./pdfTools";
@@ -17,9 +18,10 @@ export function createNodeServices(directory, { isPrintingWithChromium = false, 
     openDatabase: async () => openNodeDatabase(path.join(directory, "gaugebook.db")),
     createId: randomUUID,
     fileStorage,
+    backupFiles: createNodeBackupFiles(fileStorage),
     printService: isPrintingWithChromium
       ? createChromiumPrintService(fileStorage)
       : createFakePrintService(fileStorage),
-    systemSettings: { getLocale: () => locale },
+    systemSettings: { appVersion: "1.2.3", getLocale: () => locale },
   };
 }

@@ -1,0 +1,58 @@
+const JOB_POINT_IDS = "SELECT id FROM job_points WHERE job_id = ?";
+const ATTEMPT_IDS = `SELECT id FROM attempts WHERE job_point_id IN (${JOB_POINT_IDS})`;
+
+/** The condition that selects one job's rows of each table with text ids, parents first. */
+const JOB_CONDITIONS = {
+  jobs: "id = ?",
+  signatures: "job_id = ?",
+  job_points: "job_id = ?",
+  notes: `job_point_id IN (${JOB_POINT_IDS})`,
+  photos: `job_point_id IN (${JOB_POINT_IDS})`,
+  attempts: `job_point_id IN (${JOB_POINT_IDS})`,
+};
+
+const PATH_QUERIES = [
+  "SELECT pdf_path AS path FROM jobs WHERE id = ?",
+  "SELECT signed_header ->> '$.logoPath' FROM jobs WHERE id = ?",
+  "SELECT svg_path FROM signatures WHERE job_id = ?",
+  `SELECT file_path FROM photos WHERE ${JOB_CONDITIONS.photos}`,
+  `SELECT preview_path FROM photos WHERE ${JOB_CONDITIONS.photos}`,
+  `SELECT chart_image_path FROM recordings WHERE attempt_id IN (${ATTEMPT_IDS})`,
+];
+
+/** Returns the path of every file that a row of the job refers to. */
+export async function listJobFilePaths(connection, jobId) {
+  const rows = await connection.getAll(
+    `SELECT path FROM (${PATH_QUERIES.join(" UNION ")}) WHERE path IS NOT NULL`,
+    PATH_QUERIES.map(() => jobId),
+  );
+  return rows.map((row) => row.path);
+}
+
+// Recording ids are integers that each installation counts by itself, so an id that is taken is replaced.
+async function copyRecording(source, target, recording) {
+  const isIdTaken = await target.getFirst("SELECT id FROM recordings WHERE id = ?", [recording.id]);
+  const { lastInsertRowId } = await target.insertRow("recordings", {
+    ...recording,
+    id: isIdTaken ? null : recording.id,
+  });
+  const samples = await source.getAll(
+    "SELECT ? AS recording_id, offset_ms, value FROM samples WHERE samples.recording_id = ?",
+    [lastInsertRowId, recording.id],
+  );
+  await target.insertRows("samples", samples);
+}
+
+/** Copies a job and all rows below it from the connection `source` to the connection `target`. */
+export async function copyJobRows(source, target, jobId) {
+  for (const [tableName, condition] of Object.entries(JOB_CONDITIONS)) {
+    const rows = await source.getAll(`SELECT * FROM ${tableName} WHERE ${condition} ORDER BY rowid`, [jobId]);
+    await target.insertRows(tableName, rows);
+  }
+  const recordings = await source.getAll(`SELECT * FROM recordings WHERE attempt_id IN (${ATTEMPT_IDS}) ORDER BY id`, [
+    jobId,
+  ]);
+  for (const recording of recordings) {
+    await copyRecording(source, target, recording);
+  }
+}
