@@ -34,6 +34,17 @@ export function createAppDriver(page, locale) {
     await ((await exactMatches.count()) > 0 ? exactMatches.first() : getControl(role, name)).click();
   }
 
+  /** Presses a button that opens the share sheet, and returns the path of the downloaded file. */
+  async function downloadFile(buttonName) {
+    const [download] = await Promise.all([page.waitForEvent("download"), pressControl("button", buttonName)]);
+    return download.path();
+  }
+
+  async function pickFile(buttonName, filePath) {
+    const [fileChooser] = await Promise.all([page.waitForEvent("filechooser"), pressControl("button", buttonName)]);
+    await fileChooser.setFiles(filePath);
+  }
+
   return {
     page,
     language: locale.split("-")[0],
@@ -44,6 +55,8 @@ export function createAppDriver(page, locale) {
     waitUntilStarted,
     loadSampleData,
     pressControl,
+    downloadFile,
+    pickFile,
     pressButton: (name) => pressControl("button", name),
     enterText: (label, text) => getControl("textbox", label).fill(text),
     waitForText: (text, options) => getText(text).waitFor(options),

@@ -1,1 +1,3 @@
-export const backupRoutes = {};
+import { SendDataScreen } from "./SendDataScreen";
+
+export const backupRoutes = { SendData: SendDataScreen };

@@ -1,1 +1,4 @@
-export const settingsRoutes = {};
+import { LetterheadScreen } from "./LetterheadScreen";
+import { SettingsScreen } from "./SettingsScreen";
+
+export const settingsRoutes = { Settings: SettingsScreen, Letterhead: LetterheadScreen };
