@@ -1,1 +1,4 @@
-export const supportRoutes = {};
+import { ArticleScreen } from "./ArticleScreen";
+import { SupportScreen } from "./SupportScreen";
+
+export const supportRoutes = { Support: SupportScreen, Article: ArticleScreen };
