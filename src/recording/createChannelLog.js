@@ -13,10 +13,10 @@ export function createChannelLog(recording, { onSample }) {
   const samples = [];
   let gaps = recording.gaps;
   let lastReadingOffsetMs = Math.max(recording.samples.at(-1)?.offsetMs ?? 0, gaps.at(-1)?.endMs ?? 0);
-  // A stored sample may have been logged in the interval after its arrival.
-  let loggedIntervalIndex = recording.samples.length > 0 ? Math.ceil(lastReadingOffsetMs / intervalMs) : -1;
+  // Each stored sample has used one interval, so a continued run cannot exceed its planned sample count.
+  let loggedIntervalIndex = recording.samples.length - 1;
   let unloggedReading = null;
-  let isPaused = false;
+  let isGapOpen = false;
   let series = null;
 
   const isComplete = () => samples.length > 0 && samples.at(-1).offsetMs >= plannedDurationMs;
@@ -39,11 +39,11 @@ export function createChannelLog(recording, { onSample }) {
   }
 
   function closeGap(endMs) {
-    if (isPaused && endMs > lastReadingOffsetMs) {
+    if (isGapOpen && endMs > lastReadingOffsetMs) {
       gaps = [...gaps, { startMs: lastReadingOffsetMs, endMs }];
       series = null;
     }
-    isPaused = false;
+    isGapOpen = false;
   }
 
   function addReading(reading) {
@@ -63,7 +63,7 @@ export function createChannelLog(recording, { onSample }) {
 
   /** Opens a gap at the last reading. The next reading closes it. */
   function openGap() {
-    isPaused = true;
+    isGapOpen = true;
     unloggedReading = null;
   }
 

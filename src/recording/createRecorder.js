@@ -10,7 +10,7 @@ import { createRunWriter } from "./createRunWriter";
 // With up to a second for the write itself, a kill loses at most 3 s of samples.
 const FLUSH_INTERVAL_MS = 2000;
 
-const LOGGING_STATUSES = ["running", "reconnecting", "lost"];
+const OPEN_STATUSES = ["running", "reconnecting", "lost", "interrupted"];
 const EMPTY_SERIES = { points: [], gaps: [], statistics: null };
 
 /**
@@ -31,7 +31,7 @@ const EMPTY_SERIES = { points: [], gaps: [], statistics: null };
  * Creates the store of one timed sensor run. `recordings` are those of the attempt, with their samples; if they
  * include the step's own, the recorder continues them. `zeroOffsets` is by channel id, in each channel's unit.
  */
-export function createRecorder({ database, sensorStore, attemptId, procedure, stepId, recordings, zeroOffsets = {} }) {
+export function createRecorder({ database, sensorStore, procedure, stepId, recordings, zeroOffsets = {} }) {
   const { channels, durationSec, sampleIntervalMs: intervalMs } = getStep(procedure, stepId);
   const flushTimer = createTimer(flushPeriodically);
   const store = createStore(() => ({
@@ -90,7 +90,6 @@ export function createRecorder({ database, sensorStore, attemptId, procedure, st
     stopLogging();
     run.openGaps();
     run.clock.suspend();
-    return flushSamples();
   }
 
   function interruptRun() {
@@ -112,7 +111,7 @@ export function createRecorder({ database, sensorStore, attemptId, procedure, st
   }
 
   /** `deviceChannels` is by channel id. `getAttemptId(connection)` can create the attempt in the same transaction. */
-  async function start({ deviceChannels, getAttemptId = () => attemptId }) {
+  async function start({ deviceChannels, getAttemptId }) {
     if (!hasStatus("idle")) {
       return;
     }
@@ -131,13 +130,13 @@ export function createRecorder({ database, sensorStore, attemptId, procedure, st
     requestInterval(intervalMs);
     startLogging();
     if (isInBackground) {
-      await suspendRun();
+      suspendRun();
     }
   }
 
   /** Ends the run with the samples so far, or retries the final write. */
   async function stop() {
-    if (hasStatus(...LOGGING_STATUSES, "interrupted", "saveFailed")) {
+    if (hasStatus(...OPEN_STATUSES, "saveFailed")) {
       await finishRun();
     }
   }
@@ -156,14 +155,17 @@ export function createRecorder({ database, sensorStore, attemptId, procedure, st
   /** Stops all timers and subscriptions and stores the samples, so it also releases a recorder that is discarded. */
   async function enterBackground() {
     isInBackground = true;
-    if (hasStatus(...LOGGING_STATUSES, "interrupted", "saveFailed")) {
-      await suspendRun();
+    if (hasStatus(...OPEN_STATUSES)) {
+      suspendRun();
+    }
+    if (writer) {
+      await flushSamples();
     }
   }
 
   function enterForeground() {
     isInBackground = false;
-    if (!hasStatus(...LOGGING_STATUSES, "interrupted")) {
+    if (!hasStatus(...OPEN_STATUSES)) {
       return;
     }
     const unverifiedMs = run.clock.resume();

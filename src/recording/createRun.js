@@ -39,14 +39,12 @@ export function createRun({ procedure, stepId, recordings, zeroOffsets, initialE
     disconnectedLogs.add(log);
   }
 
-  /** Logs the current interval, and marks each channel that has been silent for `readingTimeoutMs`. */
-  function advanceLogs(readingTimeoutMs) {
+  function markTimedOutChannels(readingTimeoutMs) {
     const elapsedMs = clock.getElapsedMs();
     for (const log of listOpenLogs()) {
       if (elapsedMs - Math.max(log.getLastReadingOffsetMs(), timeoutStartMs) >= readingTimeoutMs) {
         markDisconnected(log);
       }
-      log.logInterval(elapsedMs);
     }
   }
 
@@ -64,7 +62,8 @@ export function createRun({ procedure, stepId, recordings, zeroOffsets, initialE
     clock,
     deviceId: device.id,
     addReading,
-    advanceLogs,
+    markTimedOutChannels,
+    logInterval: () => listOpenLogs().forEach((log) => log.logInterval(clock.getElapsedMs())),
     getProgress,
     getRecordings: () => logs.map((log) => log.getRecording()),
     getTimeSinceLastReadingMs: () => clock.getElapsedMs() - getLastReadingOffsetMs(),

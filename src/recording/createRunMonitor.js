@@ -36,18 +36,25 @@ export function createRunMonitor({ run, sensorStore, intervalMs, onUpdate }) {
     tickTimer.start(Math.min(getDelayMs(intervalMs), getDelayMs(COUNTDOWN_INTERVAL_MS), reconnectDelayMs));
   }
 
-  function handleTick() {
+  function detectDisconnects() {
     if (isRunDeviceConnected()) {
-      run.advanceLogs(getReadingTimeoutMs(sensorStore.getState().device.updateIntervalMs));
+      run.markTimedOutChannels(getReadingTimeoutMs(sensorStore.getState().device.updateIntervalMs));
     } else {
       run.markAllDisconnected();
     }
+  }
+
+  function handleTick() {
+    detectDisconnects();
+    run.logInterval();
     scheduleTick();
     reportStatus();
   }
 
   function handleReading(reading) {
     if (isRunDeviceConnected()) {
+      // After a blocked JavaScript thread, a reading can be delivered before the overdue tick.
+      detectDisconnects();
       run.addReading(reading);
       reportStatus();
     }

@@ -20,22 +20,28 @@ export function createRunWriter({ database, procedure, getRecordings }) {
     }
   }
 
+  function markStored(batches) {
+    batches.forEach(({ id, samples }) => storedCounts.set(id, storedCounts.get(id) + samples.length));
+  }
+
   async function flushSamples() {
     const batches = getBatches().filter(({ samples }) => samples.length > 0);
     if (batches.length > 0) {
       await database.write((connection) => appendBatches(connection, batches), { isSilent: true });
-      batches.forEach(({ id, samples }) => storedCounts.set(id, storedCounts.get(id) + samples.length));
+      markStored(batches);
     }
   }
 
-  function finishRecordings() {
-    return database.write(async (connection) => {
-      await appendBatches(connection, getBatches());
+  async function finishRecordings() {
+    const batches = getBatches();
+    await database.write(async (connection) => {
+      await appendBatches(connection, batches);
       for (const recording of getRecordings()) {
         const isPartial = recording.samples.length === 0 || assessRecording(procedure, recording).isPartial;
         await finishRecording(connection, recording.id, { isPartial });
       }
     });
+    markStored(batches);
   }
 
   return { flushSamples: () => enqueue(flushSamples), finishRecordings: () => enqueue(finishRecordings) };

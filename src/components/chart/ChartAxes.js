@@ -18,7 +18,7 @@ export function ChartAxes({ geometry: { plot, valueTicks, timeTicks }, hasValueL
         </G>
       ))}
       {timeTicks.map(({ label, x }) => (
-        <ChartLabel key={label} x={Math.min(x, plot.right - 6)} y={plot.bottom + 20} textAnchor="middle">
+        <ChartLabel key={label} x={x} y={plot.bottom + 20} textAnchor="middle">
           {label}
         </ChartLabel>
       ))}

@@ -4,7 +4,7 @@ import { area, line } from "d3-shape";
 export const LABEL_FONT_SIZE = 11;
 
 const LABEL_CHARACTER_WIDTH = 6.8;
-const MARGINS = { top: 8, right: 16, bottom: 26, label: 10 };
+const MARGINS = { top: 8, right: 21, bottom: 26, label: 10 };
 const VALUE_PADDING_FRACTION = 0.14;
 const VALUE_TICK_SPACING = 48;
 const TIME_TICK_SPACING = 64;

@@ -52,7 +52,7 @@ function StoredChart({ procedure, recording, channel }) {
 }
 
 function RunCard({ procedure, recording, hasTitle }) {
-  const { localizeText, formatDuration } = useLocalizer();
+  const { t, localizeText, formatDuration } = useLocalizer();
   const step = getStep(procedure, recording.stepId);
   const channel = getChannel(procedure.template, recording.channelId);
 
@@ -63,7 +63,13 @@ function RunCard({ procedure, recording, hasTitle }) {
           <AppText role="heading" variant="row">
             {`${localizeText(channel.label)} (${channel.unit})`}
           </AppText>
-          <AppText variant="caption">{joinParts([localizeText(step.title), formatDuration(step.durationSec)])}</AppText>
+          <AppText variant="caption">
+            {joinParts([
+              localizeText(step.title),
+              formatDuration(step.durationSec),
+              step.isStabilisation && t("pointResult:notEvaluated"),
+            ])}
+          </AppText>
         </View>
       )}
       <StoredChart procedure={procedure} recording={recording} channel={channel} />

@@ -28,7 +28,7 @@ export function describeCoverage(recording, lastSample, localizer) {
       describeEnd(recording, lastSample, localizer),
       gaps.length > 0 && localizer.t("pointResult:coverage.gaps", gapValues),
     ],
-    " ",
+    "\n",
   );
 }
 
