@@ -166,6 +166,17 @@ describe("reconnectLastDevice", () => {
     expect(fakeSensor.connect).not.toHaveBeenCalled();
   });
 
+  test("ends a scan that finds the stored device while it is connecting", async () => {
+    fakeSensor.simulateDisconnect();
+    await restartStore();
+    await getState().startScan();
+
+    fakeSensor.restoreDevice();
+    await advanceTime(2000);
+
+    expect(getState().connectionStatus).toBe("connected");
+  });
+
   test("follows a scan that found the lost device", async () => {
     fakeSensor.simulateDisconnect();
     await advanceTime(30_000);

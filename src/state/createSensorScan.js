@@ -42,7 +42,7 @@ export function createSensorScan({ sensorService, database, store, onKnownDevice
     setState({ bluetoothState: isBluetoothUnavailable(reason) ? reason : "on" });
   }
 
-  function handleAdvertisement({ rssi, ...advertisement }) {
+  function updateNearbyDevices({ rssi, ...advertisement }) {
     const { nearbyDevices } = getState();
     const battery = advertisement.battery ?? storedDevices.get(advertisement.id)?.battery ?? null;
     const device = { ...advertisement, battery, signalLevel: getSignalLevel(rssi) };
@@ -51,6 +51,15 @@ export function createSensorScan({ sensorService, database, store, onKnownDevice
       setState({ nearbyDevices: [...nearbyDevices, device] });
     } else if (!shallow(listedDevice, device)) {
       setState({ nearbyDevices: nearbyDevices.map((other) => (other === listedDevice ? device : other)) });
+    }
+  }
+
+  function handleAdvertisement(advertisement) {
+    updateNearbyDevices(advertisement);
+    // An automatic connection waits for the end of the scan.
+    const { connectionStatus, targetDevice } = getState();
+    if (connectionStatus === "connecting" && targetDevice.id === advertisement.id) {
+      endScan("idle");
     }
   }
 

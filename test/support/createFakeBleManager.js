@@ -76,7 +76,7 @@ export function createFakeBleManager(peripheral) {
     endConnection();
   }
 
-  const gatt = createFakeGatt(peripheral, () => isConnected);
+  const gatt = createFakeGatt(peripheral, () => isConnected && isInRange);
 
   const manager = {
     ...gatt.operations,

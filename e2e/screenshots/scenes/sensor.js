@@ -1,5 +1,5 @@
-const SCAN_TIMEOUT = { timeout: 30_000 };
-const RECONNECT_TIMEOUT = { timeout: 60_000 };
+const SCAN_DURATION_MS = 15_000;
+const RECONNECT_TIMEOUT_MS = 30_000;
 
 export async function showConnection(app, captureState) {
   await app.openScreen("Sensor");
@@ -30,28 +30,35 @@ export async function showConnection(app, captureState) {
 }
 
 export async function showInterruption(app, captureState) {
+  await app.page.clock.install();
   await app.loadSampleData("connectedSensor", { deviceId: "fake-thermometer" });
+  await app.waitForText("82 %");
+  await captureState("sensor-pill");
+
   await app.openScreen("Sensor");
   await app.waitForText("SimBaro");
   await captureState("sensor-connected-scanning");
 
+  await app.page.clock.runFor(SCAN_DURATION_MS);
   await app.controlSensor("simulateDisconnect");
   await app.waitForText(app.t("sensor:interruption.reconnecting"));
   await captureState("sensor-reconnecting");
 
-  await app.waitForText(app.t("sensor:interruption.lost"), RECONNECT_TIMEOUT);
+  await app.page.clock.fastForward(RECONNECT_TIMEOUT_MS);
+  await app.waitForText(app.t("sensor:interruption.lost"));
   await captureState("sensor-lost");
 }
 
 export async function showUnreachableDevice(app, captureState) {
+  await app.page.clock.install();
   await app.controlSensor("simulateDisconnect");
   await app.loadSampleData("connectedSensor");
   await app.openScreen("Sensor");
   await app.waitForText(app.t("sensor:connecting"));
   await captureState("sensor-connecting");
 
-  await app.waitForText(app.t("sensor:connecting"), { ...RECONNECT_TIMEOUT, state: "hidden" });
-  await app.waitForText(app.t("sensor:scan.empty.title"), SCAN_TIMEOUT);
+  await app.page.clock.fastForward(RECONNECT_TIMEOUT_MS);
+  await app.waitForText(app.t("sensor:scan.empty.title"));
   await captureState("sensor-nothing-found");
 }
 

@@ -48,7 +48,7 @@ function ScanResults() {
     return <ScanProblem problemId="failed" illustration="error" action={searchAction} />;
   }
   if (scanStatus === "finished" && devices.length === 0 && !currentDeviceId) {
-    return <ScanProblem problemId="empty" illustration="search" action={searchAction} />;
+    return <ScanProblem problemId="empty" illustration="sensor" action={searchAction} />;
   }
   return (
     <>

@@ -26,6 +26,24 @@ async function openSensorScreen(params) {
   await advanceTime(1000);
 }
 
+describe("the sensor pill", () => {
+  test("opens the Sensor screen", async () => {
+    await renderApp(environment);
+
+    await pressButton("No sensor");
+
+    expect(screen.getByText("Bluetooth is on")).toBeOnTheScreen();
+  });
+
+  test("names the device that reconnected at start", async () => {
+    await connectFakeSensor(environment);
+
+    await renderApp(environment);
+
+    expect(screen.getByRole("button", { name: "SimMeter, Connected, Battery 82 %" })).toBeOnTheScreen();
+  });
+});
+
 describe("the scan", () => {
   test("does not start with the app", async () => {
     jest.spyOn(fakeSensor, "startScan");
