@@ -5,6 +5,8 @@ import { UNITS } from "../domain/units";
 import { FORMULA_NAMES } from "./formulas";
 import { findReferenceErrors } from "./templateReferences";
 
+export const TRADES = ["water", "gas", "heating", "chimney", "ventilation"];
+
 const MIN_SAMPLE_INTERVAL_MS = 250;
 
 const id = z.string().min(1);
@@ -122,7 +124,8 @@ export const templateSchema = z
     text: localizedText,
     standardRef: z.string().min(1).nullable(),
     notice: localizedText.optional(),
-    trade: z.enum(["general", "water", "gas", "heating", "chimney", "ventilation"]),
+    durationText: localizedText.optional(),
+    trade: z.enum(["general", ...TRADES]),
     quantity: z.enum(QUANTITY_IDS),
     mainStepId: id,
     channels: z.array(channel).min(1),

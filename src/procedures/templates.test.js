@@ -1,6 +1,8 @@
 import { readdirSync } from "node:fs";
 import path from "node:path";
 import { QUANTITY_IDS, getQuantity } from "../domain/quantities";
+import { resolveProcedure } from "./resolveProcedure";
+import { getTotalDurationSec } from "./stepFlow";
 import { TEMPLATES, getGeneralTemplate, getMainChannel, getTemplate } from "./templates";
 import { templateSchema } from "./templateSchema";
 
@@ -48,6 +50,10 @@ test.each(PRESSURE_HOLDS)("two inspections follow $stepId of $id", ({ steps, ste
 
 test.each(PRESSURE_HOLDS)("$id ends with a make-safe step after $stepId", ({ steps }) => {
   expect(steps.at(-1).isMakeSafe).toBe(true);
+});
+
+test.each(TEMPLATES)("$id states a duration before its parameters are entered", (template) => {
+  expect(getTotalDurationSec(resolveProcedure({ template })) ?? template.durationText).toBeDefined();
 });
 
 test("no template claims compliance", () => {

@@ -4,7 +4,7 @@ import { resolveProcedure } from "../../src/procedures/resolveProcedure";
 import { getTemplate } from "../../src/procedures/templates";
 
 /** Valid values for the parameters that have no default. */
-const REQUIRED_PARAMETERS = {
+export const REQUIRED_PARAMETERS = {
   "hot-sentinel": { premises: "general" },
   "water-air-pressure": { pipeVolume: 50, pipeSize: "upToDn50" },
   "water-pressure": { temperatureDifference: "upTo10", allowedDrop: 0.1 },

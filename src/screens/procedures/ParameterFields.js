@@ -13,10 +13,7 @@ function getPlaceholder(parameter, canDefer, { t, formatNumber }) {
   if (parameter.isOptional) {
     return t("procedures:fields.optional");
   }
-  if (canDefer) {
-    return t("procedures:fields.deferred");
-  }
-  return parameter.kind === "choice" ? t("procedures:fields.choose") : undefined;
+  return canDefer ? t("procedures:fields.deferred") : undefined;
 }
 
 function ParameterField({ control, name, parameter, canDefer }) {
@@ -31,7 +28,7 @@ function ParameterField({ control, name, parameter, canDefer }) {
 
   if (parameter.kind === "choice") {
     const options = parameter.options.map(({ id, label }) => ({ value: id, label: localizer.localizeText(label) }));
-    return <ChoiceParameterField {...fieldProps} options={options} />;
+    return <ChoiceParameterField {...fieldProps} options={options} hasDefault={"default" in parameter} />;
   }
   if (parameter.kind === "number") {
     return <FormNumberField {...fieldProps} unit={parameter.unit} />;

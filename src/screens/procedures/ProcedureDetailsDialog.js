@@ -14,10 +14,10 @@ import { getTotalDurationSec } from "../../procedures/stepFlow";
 import { QUANTITY_STYLES } from "../../theme/tokens";
 import { StepList } from "./StepList";
 
-function describeDuration(procedure, { t, formatDuration }) {
+function describeDuration(procedure, { t, formatDuration, localizeText }) {
   const durationSec = getTotalDurationSec(procedure);
   if (durationSec === null) {
-    return t("procedures:details.variableDuration");
+    return localizeText(procedure.template.durationText);
   }
   return durationSec === 0 ? t("procedures:details.noDuration") : formatDuration(durationSec);
 }

@@ -3,7 +3,7 @@ import { useController } from "react-hook-form";
 import { View } from "react-native";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { getGeneralTemplate, getTemplate, hasOwnLimits } from "../../procedures/templates";
-import { LimitsStrip } from "./LimitsStrip";
+import { LimitsField } from "./LimitsField";
 import { ParameterFields } from "./ParameterFields";
 import { getProcedureFormValues } from "./procedureForm";
 import { QuantityField } from "./QuantityField";
@@ -35,7 +35,7 @@ export function ProcedureFields({ control, name, onTemplateChange }) {
       <Fragment key={template.id}>
         <ParameterFields {...parameterProps} canDefer />
         {hasOwnLimits(template) ? (
-          <LimitsStrip {...parameterProps} />
+          <LimitsField {...parameterProps} />
         ) : (
           <TargetFields control={control} name={name} template={template} />
         )}

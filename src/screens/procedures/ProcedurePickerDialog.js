@@ -10,6 +10,7 @@ import { useLocalizer } from "../../locales/useLocalizer";
 import { searchTemplates } from "../../procedures/searchTemplates";
 import { ProcedureDetailsDialog } from "./ProcedureDetailsDialog";
 import { ProcedureOption } from "./ProcedureOption";
+import { TradeFilter } from "./TradeFilter";
 
 /** Closes with the chosen template. */
 export function ProcedurePickerDialog({ selectedTemplateId, recentTemplateIds, onClose }) {
@@ -17,7 +18,14 @@ export function ProcedurePickerDialog({ selectedTemplateId, recentTemplateIds, o
   const { t } = localizer;
   const { openDialog } = useDialogs();
   const [query, setQuery] = useState("");
-  const groups = searchTemplates({ query, recentTemplateIds }, localizer);
+  const [trade, setTrade] = useState(null);
+  const groups = searchTemplates({ query, recentTemplateIds }, localizer).filter(({ id }) => !trade || id === trade);
+
+  // A search covers all trades, so that a filter cannot hide its match.
+  function changeQuery(text) {
+    setQuery(text);
+    setTrade(null);
+  }
 
   async function showDetails(template) {
     if (await openDialog(ProcedureDetailsDialog, { template, isSelectable: true })) {
@@ -32,8 +40,10 @@ export function ProcedurePickerDialog({ selectedTemplateId, recentTemplateIds, o
       footer={<CancelButton onPress={onClose} />}
       onDismiss={onClose}
     >
-      <SearchField label={t("procedures:picker.search")} value={query} onChangeText={setQuery} />
+      <SearchField label={t("procedures:picker.search")} value={query} onChangeText={changeQuery} />
+      {query === "" && <TradeFilter value={trade} onChange={setTrade} />}
       <ScrollView
+        key={trade}
         className="flex-1"
         contentContainerClassName="gap-4"
         keyboardShouldPersistTaps="handled"
