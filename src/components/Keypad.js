@@ -12,6 +12,12 @@ const KEY_ROWS = [
   ["sign", "0", "separator"],
 ];
 
+const COMPACT_KEY_ROWS = [
+  ["1", "2", "3", "sign"],
+  ["4", "5", "6", "separator"],
+  ["7", "8", "9", "0"],
+];
+
 const KEY_CLASSES = "items-center justify-center rounded-control";
 
 /** The keypad for measured values, since system keypads lack the minus key or the comma. Keys are those of `applyKey`. */
@@ -22,7 +28,7 @@ export function Keypad({ decimalSeparator, isCompact, onKeyPress }) {
   return (
     <View className="flex-row gap-1.5">
       <View className="flex-1 gap-1.5">
-        {KEY_ROWS.map((keys) => (
+        {(isCompact ? COMPACT_KEY_ROWS : KEY_ROWS).map((keys) => (
           <View key={keys[0]} className="flex-row gap-1.5">
             {keys.map((key) => (
               <Touchable
@@ -41,7 +47,7 @@ export function Keypad({ decimalSeparator, isCompact, onKeyPress }) {
       </View>
       <Touchable
         aria-label={t("keypad.backspace")}
-        className={mergeClasses(KEY_CLASSES, "w-16 bg-primary/10")}
+        className={mergeClasses(KEY_CLASSES, "w-14 bg-primary/10")}
         onPress={() => onKeyPress("backspace")}
       >
         <Icon name="backspace-outline" size={24} />

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { useLocalizer } from "../../locales/useLocalizer";
+import { isSensorRunOpen } from "../../state/runner/runnerSelectors";
 import { RecordingChart } from "../result/RecordingChart";
 import { StatisticsRow } from "../result/StatisticsRow";
 import { LiveReading } from "./LiveReading";
@@ -23,20 +24,20 @@ function RunReading(readingProps) {
 function RunChart({ step, channel }) {
   const procedure = useRunnerStore((state) => state.procedure);
   const series = useRecorderStore((state) => state.series[channel.id]);
-  const hasStarted = useRecorderStore((state) => state.status !== "idle");
 
   return (
     <>
-      <View className="max-h-[420px] min-h-28 grow">
+      <View className="min-h-28 grow">
         <RecordingChart procedure={procedure} stepId={step.id} channel={channel} series={series} />
       </View>
-      {hasStarted && <StatisticsRow statistics={series.statistics} channel={channel} />}
+      <StatisticsRow statistics={series.statistics} channel={channel} />
     </>
   );
 }
 
-/** The reading and chart of a timed step. Only its children subscribe to readings and samples. */
-export function LiveRun({ step, bindings, hasChart = true }) {
+/** The reading of a timed step, with its chart once it runs. Only its children subscribe to readings and samples. */
+export function LiveRun({ step, bindings }) {
+  const hasStarted = useRunnerStore(isSensorRunOpen);
   const { t } = useLocalizer();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const selectedBinding = bindings[selectedIndex];
@@ -56,7 +57,7 @@ export function LiveRun({ step, bindings, hasChart = true }) {
           ))}
         </View>
       )}
-      {hasChart && <RunChart step={step} channel={selectedBinding.channel} />}
+      {hasStarted && <RunChart step={step} channel={selectedBinding.channel} />}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 import { Keypad } from "../../components/Keypad";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { getActiveReading, listManualReadings } from "../../state/runner/runnerSelectors";
+import { useAction } from "../../state/useAction";
 import { InputModeControl } from "./InputModeControl";
 import { ManualReading } from "./ManualReading";
 import { RunnerStoreContext, useRunnerActions } from "./RunnerContext";
@@ -13,9 +14,9 @@ import { StepText } from "./StepText";
 import { useRunnerLayout } from "./useRunnerLayout";
 import { ValueTab } from "./ValueTab";
 
-function ReadingTabs({ readings, activeIndex }) {
-  const { t, localizeText, formatNumber } = useLocalizer();
-  const { selectReading } = useRunnerActions();
+function ReadingTabs({ readings, activeIndex, activeText }) {
+  const { t, locale, localizeText, formatNumber } = useLocalizer();
+  const { run: selectReading } = useAction(useRunnerActions().selectReading);
   const hasOneChannel = readings.every(({ channel }) => channel.id === readings[0].channel.id);
 
   return (
@@ -26,10 +27,10 @@ function ReadingTabs({ readings, activeIndex }) {
           <ValueTab
             key={index}
             label={hasOneChannel ? t(`common:statistic.${role}`) : localizeText(channel.label)}
-            valueText={valueText}
+            valueText={index === activeIndex ? activeText : valueText}
             unit={channel.unit}
             isSelected={index === activeIndex}
-            onPress={() => index !== activeIndex && selectReading(index, valueText)}
+            onPress={() => index !== activeIndex && selectReading({ index, text: valueText }, locale)}
           />
         );
       })}
@@ -40,7 +41,7 @@ function ReadingTabs({ readings, activeIndex }) {
 /** The keypad, for a single value or for the readings of a timed run that are due. */
 export function ManualValueStep() {
   const { t, locale, decimalSeparator } = useLocalizer();
-  const { isShort } = useRunnerLayout();
+  const { isVeryShort } = useRunnerLayout();
   const state = useStore(use(RunnerStoreContext));
   const { pressKey, submitManualValue } = state.actions;
   const reading = getActiveReading(state);
@@ -54,10 +55,12 @@ export function ManualValueStep() {
   const controls = (
     <>
       <InputModeControl />
-      {editableReadings.length > 1 && <ReadingTabs readings={editableReadings} activeIndex={reading.index} />}
+      {editableReadings.length > 1 && (
+        <ReadingTabs readings={editableReadings} activeIndex={reading.index} activeText={state.manualText} />
+      )}
       <Keypad
         decimalSeparator={decimalSeparator}
-        isCompact={isShort}
+        isCompact={isVeryShort}
         onKeyPress={(key) => pressKey(key, decimalSeparator)}
       />
     </>

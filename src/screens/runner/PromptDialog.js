@@ -23,6 +23,11 @@ const PROMPT_CONTENTS = {
     icon: "speedometer",
     describe: ({ violation }, localizer) => describeStartPressure(violation, localizer),
   },
+  unverifiedTime: {
+    icon: "pause-circle",
+    describe: ({ elapsedMs }, { t, formatDuration }) =>
+      t("runner:prompt.unverifiedTime.message", { duration: formatDuration(elapsedMs / 1000) }),
+  },
   earlyStop: { icon: "stop-circle", describe: (prompt, { t }) => t("runner:prompt.earlyStop.message") },
 };
 

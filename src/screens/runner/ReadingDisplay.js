@@ -3,11 +3,11 @@ import { AppText } from "../../components/AppText";
 import { Reading } from "../../components/Reading";
 import { useRunnerLayout } from "./useRunnerLayout";
 
-export const MISSING_VALUE_TEXT = "––";
+export const MISSING_VALUE_TEXT = "– –";
 
 /** The large value of the runner, between an optional `label` and the badges `children`. */
 export function ReadingDisplay({ label, valueText, unit, isStale = false, children }) {
-  const { isShort } = useRunnerLayout();
+  const { isVeryShort } = useRunnerLayout();
 
   return (
     <View>
@@ -20,10 +20,10 @@ export function ReadingDisplay({ label, valueText, unit, isStale = false, childr
         valueText={valueText || MISSING_VALUE_TEXT}
         unit={unit}
         isStale={isStale || !valueText}
-        maxFontSize={isShort ? 56 : 96}
+        maxFontSize={isVeryShort ? 60 : 96}
         className="justify-center"
       />
-      <View className="min-h-[25px] flex-row flex-wrap justify-center gap-1.5">{children}</View>
+      <View className="mt-0.5 min-h-[25px] flex-row flex-wrap justify-center gap-1.5">{children}</View>
     </View>
   );
 }

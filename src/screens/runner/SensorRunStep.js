@@ -41,7 +41,8 @@ export function SensorRunStep() {
     <StepLayout accessory={<RunCountdown />} actions={<RunButton />}>
       <RunNotices hasRunDevice={hasRunDevice} />
       <LiveRun step={step} bindings={runBindings} />
-      <StepText variant="caption" className="py-1 text-center" />
+      {/* Other runs show their instruction before Start. */}
+      {step.autoStart && <StepText variant="caption" className="py-1 text-center" />}
     </StepLayout>
   );
 }

@@ -13,7 +13,6 @@ import { SensorProblem, SensorProblemButton } from "./SensorProblem";
 import { StepButton } from "./StepButton";
 import { StepLayout } from "./StepLayout";
 import { StepText } from "./StepText";
-import { useRunnerLayout } from "./useRunnerLayout";
 import { useSensorInput } from "./useSensorInput";
 
 function SensorActionButton({ step, sensorInput }) {
@@ -34,13 +33,11 @@ function SensorActionButton({ step, sensorInput }) {
 }
 
 function SensorValue({ step, sensorInput: { bindings, problem } }) {
-  const { isShort } = useRunnerLayout();
-
   if (problem) {
     return <SensorProblem problem={problem} />;
   }
   if (step.kind === "timed_log") {
-    return <LiveRun step={step} bindings={bindings} hasChart={!isShort} />;
+    return <LiveRun step={step} bindings={bindings} />;
   }
   return (
     <View className="grow justify-center">

@@ -49,7 +49,7 @@ export function StepLayout({ accessory, controls, actions, hasKeypad = false, ch
       <View
         className={mergeClasses(
           "shrink px-2.5",
-          isLandscape ? "w-1/2 max-w-[440px] justify-center" : "w-full max-w-column self-center",
+          isLandscape ? "w-1/2 max-w-[440px] justify-end" : "w-full max-w-column self-center",
         )}
       >
         <FloatingPanel className={mergeClasses("shrink", hasKeypad && "gap-2")}>

@@ -1,15 +1,19 @@
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MAX_FONT_SCALE } from "../../components/AppText";
 
-// Below this height, the keypad and the row of point actions together would push the reading off the screen.
-const MIN_TALL_HEIGHT_PT = 750;
+// Below these heights the reading has no room above a keypad: with the row of point actions, and with four key rows.
+const SHORT_HEIGHT_PT = 750;
+const VERY_SHORT_HEIGHT_PT = 670;
 
 export function useRunnerLayout() {
   const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const safeHeight = height - insets.top - insets.bottom;
 
   return {
     isLandscape: width > height,
-    isShort: (height - insets.top - insets.bottom) / fontScale < MIN_TALL_HEIGHT_PT,
+    isShort: safeHeight / Math.min(fontScale, MAX_FONT_SCALE) < SHORT_HEIGHT_PT,
+    isVeryShort: safeHeight < VERY_SHORT_HEIGHT_PT,
   };
 }

@@ -69,8 +69,13 @@ export function createRunnerStore({ services, database, sensorStore, initialStat
   }));
   const { getState, setState } = store;
   const enqueue = createTaskQueue();
-  const onRecorded = () => getState().actions.completeSensorRun().catch(onError);
-  const stepRun = createStepRun({ database, sensorStore, store, onRecorded });
+  const stepRun = createStepRun({
+    database,
+    sensorStore,
+    store,
+    onRecorded: () => getState().actions.completeSensorRun().catch(onError),
+    onUnverifiedTime: () => getState().actions.confirmElapsedTime(),
+  });
 
   /** Applies `changes` to the attempt and runs `operation(connection, attemptId)`, in one transaction. */
   async function saveProgress(changes, operation) {

@@ -12,9 +12,10 @@ function getZeroOffsetValues(attempt) {
 
 /**
  * Owns the timers and subscriptions of the current step: the recorder of a sensor run, or the clock of a manual one.
- * `onRecorded` is called when the recorder has stored its run.
+ * `onRecorded` is called when the recorder has stored its run, and `onUnverifiedTime` when a manual run has taken
+ * elapsed time from the wall clock.
  */
-export function createStepRun({ database, sensorStore, store, onRecorded }) {
+export function createStepRun({ database, sensorStore, store, onRecorded, onUnverifiedTime }) {
   const countdownTimer = createTimer(() => store.setState({ manualElapsedMs: advanceCountdown() }));
   let manualClock = null;
   let recorder = null;
@@ -67,11 +68,15 @@ export function createStepRun({ database, sensorStore, store, onRecorded }) {
   }
 
   function resume() {
-    if (isSuspended) {
-      isSuspended = false;
-      manualClock?.resume();
-      recorder?.getState().enterForeground();
-      store.setState({ manualElapsedMs: advanceCountdown() });
+    if (!isSuspended) {
+      return;
+    }
+    isSuspended = false;
+    const unverifiedMs = manualClock?.resume();
+    recorder?.getState().enterForeground();
+    store.setState({ manualElapsedMs: advanceCountdown() });
+    if (unverifiedMs > 0) {
+      onUnverifiedTime();
     }
   }
 
@@ -81,6 +86,9 @@ export function createStepRun({ database, sensorStore, store, onRecorded }) {
     const unsubscribe = sensorStore.subscribe(copyDevice);
     copyDevice(sensorStore.getState());
     resume();
+    if (manualClock) {
+      onUnverifiedTime();
+    }
     return () => {
       unsubscribe();
       suspend();

@@ -15,9 +15,6 @@ export function createInputActions({ database, getState, setState }) {
       setState({ manualText, manualError: null, chosenInputMode: "manual" });
     },
 
-    selectReading: (selectedReadingIndex, manualText) =>
-      setState({ selectedReadingIndex, manualText, manualError: null }),
-
     /** The choice applies at once, and is stored for later points. */
     chooseDeviceChannel(channel, deviceChannelId) {
       const state = getState();

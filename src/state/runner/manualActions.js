@@ -35,11 +35,14 @@ export function createManualActions(runner) {
     );
   }
 
+  function applyActiveValue(value) {
+    const { index } = getActiveReading(getState());
+    return listManualReadings(getState()).map((reading) => (reading.index === index ? { ...reading, value } : reading));
+  }
+
   async function saveActiveValue(value) {
-    const { index, role } = getActiveReading(getState());
-    const readings = listManualReadings(getState()).map((reading) =>
-      reading.index === index ? { ...reading, value } : reading,
-    );
+    const { role } = getActiveReading(getState());
+    const readings = applyActiveValue(value);
     const isFinal = readings.every(hasValue);
     if (role === "start") {
       await startAtPressure(runner, value, () => saveReadings(readings, { isFinal }));
@@ -52,21 +55,47 @@ export function createManualActions(runner) {
     }
   }
 
-  /** Stores `manualText` as the active reading, or sets `manualError`. A start reading also starts the countdown. */
-  async function submitManualValue(locale) {
+  /** Returns the value of `manualText`, or sets `manualError` and returns null. */
+  function validateText(locale) {
     const state = getState();
     const context = { reading: getActiveReading(state), readings: listManualReadings(state), locale };
     const manualError = getManualValueError(state.manualText, context);
     setState({ manualError });
-    if (!manualError) {
-      await saveActiveValue(parseDecimal(state.manualText, locale));
+    return manualError ? null : parseDecimal(state.manualText, locale);
+  }
+
+  /** A start reading also starts the countdown, and the last missing reading completes the step. */
+  async function submitManualValue(locale) {
+    const value = validateText(locale);
+    if (value !== null) {
+      await saveActiveValue(value);
     }
+  }
+
+  /** Stores the current text, if there is any, and then lets the keypad edit the reading at `index` as `text`. */
+  async function selectReading({ index, text }, locale) {
+    if (getState().manualText !== "") {
+      const value = validateText(locale);
+      if (value === null) {
+        return;
+      }
+      await saveReadings(applyActiveValue(value), { isFinal: false });
+    }
+    setState({ selectedReadingIndex: index, manualText: text, manualError: null });
+  }
+
+  function stopManualRun() {
+    return saveReadings(listManualReadings(getState()), { isFinal: true });
   }
 
   return {
     submitManualValue,
+    selectReading,
     /** Starts the countdown of a run that needs no start reading. */
     startManualRun: () => saveReadings(listManualReadings(getState()), { isFinal: false }),
-    requestManualStop: () => stopEarly(runner, () => saveReadings(listManualReadings(getState()), { isFinal: true })),
+    requestManualStop: () => stopEarly(runner, stopManualRun),
+    /** Asks the user to confirm elapsed time that only the wall clock has measured, since that can be changed. */
+    confirmElapsedTime: () =>
+      setState({ prompt: { kind: "unverifiedTime", elapsedMs: getState().manualElapsedMs, proceed: stopManualRun } }),
   };
 }

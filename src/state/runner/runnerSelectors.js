@@ -58,7 +58,9 @@ export function listManualReadings(state) {
 /** Returns the manual reading that the keypad edits, or null while none is due. */
 export function getActiveReading(state) {
   const readings = listManualReadings(state);
-  return readings[state.selectedReadingIndex] ?? readings.find(({ isDue, value }) => isDue && value === null) ?? null;
+  const nextReading = readings.find(({ value }) => value === null) ?? readings.at(-1);
+  const reading = readings[state.selectedReadingIndex] ?? nextReading;
+  return reading.isDue ? reading : null;
 }
 
 /** Going back corrects an answer or a parameter. It never returns to a step that has recorded values. */
