@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Touchable } from "../../components/Touchable";
 import { joinParts } from "../../domain/text";
@@ -9,17 +10,21 @@ import { mergeClasses } from "../../utils/mergeClasses";
 import { formatBattery, selectCurrentBattery } from "./sensorAppearance";
 import { StatusMark } from "./StatusMark";
 
-/** The connection status, as a button that opens the Sensor screen. `isCompact` omits the name beside a battery level. */
+// Below this window width, at the default text size, a title leaves no space for both the name and the battery level.
+const MIN_NAME_WINDOW_WIDTH_PT = 375;
+
+/** The connection status, as a button that opens the Sensor screen. `isCompact` prefers the battery level to the name. */
 export function SensorPill({ isCompact = false }) {
   const { t } = useTranslation("sensor");
   const { scheme } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const connectionStatus = useSensorStore((state) => state.connectionStatus);
   const deviceName = useSensorStore((state) => state.device?.name);
   const battery = useSensorStore(selectCurrentBattery);
   const statusText = t(`status.${connectionStatus}`);
   const title = connectionStatus === "connected" ? deviceName.split(" ")[0] : statusText;
-  const hasTitle = !isCompact || battery === null;
+  const hasTitle = battery === null || (!isCompact && width / fontScale >= MIN_NAME_WINDOW_WIDTH_PT);
 
   return (
     <Touchable
@@ -39,7 +44,7 @@ export function SensorPill({ isCompact = false }) {
         </AppText>
       )}
       {battery !== null && (
-        <AppText variant="label" tone={hasTitle ? "secondary" : "primary"}>
+        <AppText variant="label" tone={hasTitle ? "secondary" : "primary"} className="shrink-0">
           {formatBattery(battery)}
         </AppText>
       )}
