@@ -1,4 +1,5 @@
 import { getOutcome } from "../domain/outcomes";
+import { findResultAttempt } from "../domain/resultAttempt";
 import { groupItems } from "../utils/collections";
 import { listJobPoints, listJobTemplates } from "./jobPoints";
 import { getJob } from "./jobs";
@@ -28,15 +29,6 @@ async function loadAttempts(connection, jobId) {
   const addManualSamples = (recording) => ({ ...recording, manualSamples: getManualSamples(recording.id) });
   const addRecordings = (attempt) => ({ ...attempt, recordings: getRecordings(attempt.id).map(addManualSamples) });
   return (jobPointId) => getAttempts(jobPointId).map(addRecordings);
-}
-
-function findResultAttempt(outcome, attempts) {
-  if (outcome === "skipped" || outcome === "pending") {
-    return null;
-  }
-  // A point that was skipped after a fail can have later, incomplete attempts.
-  const candidates = outcome === "fail" ? attempts.filter(({ evaluation }) => evaluation.result === "fail") : attempts;
-  return candidates.at(-1) ?? null;
 }
 
 /**

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { markup, renderImage } from "./markup";
 
 test("escapes an interpolated text", () => {

@@ -2,6 +2,7 @@ import { PDFDict, PDFName } from "@cantoo/pdf-lib";
 import { CancellationError, throwIfCancelled } from "../../utils/cancellation";
 import { createTaskQueue } from "../../utils/createTaskQueue";
 import { memoizeByKey } from "../../utils/memoizeByKey";
+import { withTimeout } from "../../utils/withTimeout";
 import { loadPdf } from "./loadPdf";
 import { PAGE_MARGINS_PT } from "./pageLayout";
 
@@ -9,21 +10,6 @@ const PRINT_TIMEOUT_MS = 90_000;
 
 // Concurrent calls of expo-print can hang.
 const getPrintQueue = memoizeByKey(createTaskQueue);
-
-async function printWithTimeout(printService, html, outputPath) {
-  let timeoutId;
-  const timeout = new Promise((resolve, reject) => {
-    timeoutId = setTimeout(
-      () => reject(new Error(`Printing ${outputPath} timed out after ${PRINT_TIMEOUT_MS} ms`)),
-      PRINT_TIMEOUT_MS,
-    );
-  });
-  try {
-    await Promise.race([printService.printToFile(html, outputPath, PAGE_MARGINS_PT), timeout]);
-  } finally {
-    clearTimeout(timeoutId);
-  }
-}
 
 /** A print cannot be stopped, so on cancellation it stays in the queue and only the wait for it ends. */
 function waitUnlessCancelled(printing, signal) {
@@ -42,7 +28,13 @@ function isFont(object) {
 export async function printPart({ printService, fileStorage }, html, outputPath, signal) {
   throwIfCancelled(signal);
   const enqueuePrint = getPrintQueue(printService);
-  const printing = enqueuePrint(() => printWithTimeout(printService, html, outputPath));
+  const printing = enqueuePrint(() =>
+    withTimeout(
+      printService.printToFile(html, outputPath, PAGE_MARGINS_PT),
+      PRINT_TIMEOUT_MS,
+      `Printing ${outputPath}`,
+    ),
+  );
   await waitUnlessCancelled(printing, signal);
   const pdf = await loadPdf(fileStorage, outputPath);
   // A WebView that fails to load the HTML reports no error and prints a page without text, which has no font.
