@@ -101,3 +101,15 @@ export async function showFinishedJob(app, captureState) {
   await app.pressButton(app.t("jobs:menu.delete"));
   await captureWithText(app, captureState, app.t("jobs:delete.title"), "delete");
 }
+
+export async function showSkipping(app, captureState) {
+  const { jobId, jobPoints } = await app.loadSampleData("draftJob");
+  await app.openScreen("Runner", { jobId, jobPointId: jobPoints[0].id });
+  await app.pressButton(app.t("runner:actions.skip"));
+  await app.pressControl("radio", app.t("jobs:skip.wholeArea.unit"));
+  await captureWithText(app, captureState, app.t("jobs:skip.title", { count: 4 }), "skip-unit");
+
+  await app.pressButton(app.t("jobs:skip.otherReason"));
+  await app.pressButton(app.t("jobs:skip.submit"));
+  await captureWithText(app, captureState, app.t("common:validation.required"), "skip-reason");
+}

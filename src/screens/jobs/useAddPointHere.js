@@ -1,9 +1,17 @@
 import { useDialogs } from "../../components/dialogs/useDialogs";
+import { useAction } from "../../state/useAction";
+import { CancellationError } from "../../utils/cancellation";
 import { AddPointDialog } from "./AddPointDialog";
 
-/** Returns `addPointHere({ jobId, locationPath })`, which resolves to true if a point was added. It does not navigate. */
+/** Returns `addPointHere({ jobId, locationPath })`, which resolves to whether a point was added. It does not navigate. */
 export function useAddPointHere() {
   const { openDialog } = useDialogs();
 
-  return ({ jobId, locationPath }) => openDialog(AddPointDialog, { jobId, locationPath });
+  const addAction = useAction(async ({ jobId, locationPath }) => {
+    if (!(await openDialog(AddPointDialog, { jobId, locationPath }))) {
+      throw new CancellationError();
+    }
+  });
+
+  return addAction.run;
 }

@@ -2,6 +2,7 @@ import { useController } from "react-hook-form";
 import { Card } from "../../../components/Card";
 import { FormTextField } from "../../../components/forms/FormTextField";
 import { SelectField } from "../../../components/forms/SelectField";
+import { IconTile } from "../../../components/IconTile";
 import { findOnlyBuilding } from "../../../database/newJobDefaults";
 import { useLocalizer } from "../../../locales/useLocalizer";
 import { useAppContext } from "../../../state/AppContext";
@@ -42,12 +43,14 @@ export function NewJobFields({ control }) {
     <Card>
       <SelectField
         label={t("jobs:newJob.customer")}
+        leading={<IconTile icon="person" size={30} />}
         placeholder={t("jobs:newJob.chooseCustomer")}
         value={customerField.value?.name}
         onPress={customerAction.run}
       />
       <SelectField
         label={t("jobs:newJob.building")}
+        leading={<IconTile icon="business" tone="building" size={30} />}
         placeholder={t("jobs:newJob.chooseBuilding")}
         value={buildingField.value?.name}
         error={buildingState.error?.message}
@@ -57,6 +60,7 @@ export function NewJobFields({ control }) {
         control={control}
         name="technicianName"
         label={t("jobs:newJob.technician")}
+        placeholder={t("jobs:newJob.technicianPlaceholder")}
         autoCapitalize="words"
         enterKeyHint="done"
       />

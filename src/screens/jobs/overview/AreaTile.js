@@ -1,7 +1,6 @@
 import { AppText } from "../../../components/AppText";
 import { Icon } from "../../../components/Icon";
 import { Touchable } from "../../../components/Touchable";
-import { getOverallOutcome } from "../../../domain/outcomes";
 import { useLocalizer } from "../../../locales/useLocalizer";
 import { OUTCOME_STYLES, TONE_CLASSES } from "../../../theme/tokens";
 import { mergeClasses } from "../../../utils/mergeClasses";
@@ -9,7 +8,7 @@ import { getProgressValues } from "../describeJob";
 
 const CURRENT_STYLE = { icon: "play-circle", tone: "accent" };
 
-function describeAreaState(outcome, outcomeCounts, { t }) {
+function describeAreaState({ outcome, outcomeCounts }, { t }) {
   const progress = getProgressValues(outcomeCounts);
   if (outcome === "pending" && progress.doneCount > 0) {
     return t("jobs:overview.progress", progress);
@@ -23,9 +22,8 @@ function describeAreaState(outcome, outcomeCounts, { t }) {
 /** A unit or room with its state. `isCurrent` marks the one in which the job continues. */
 export function AreaTile({ area, isCurrent, onPress }) {
   const localizer = useLocalizer();
-  const outcome = getOverallOutcome(area.outcomeCounts);
-  const { icon, tone } = isCurrent && outcome === "pending" ? CURRENT_STYLE : OUTCOME_STYLES[outcome];
-  const stateText = describeAreaState(outcome, area.outcomeCounts, localizer);
+  const { icon, tone } = isCurrent && area.outcome === "pending" ? CURRENT_STYLE : OUTCOME_STYLES[area.outcome];
+  const stateText = describeAreaState(area, localizer);
 
   return (
     <Touchable

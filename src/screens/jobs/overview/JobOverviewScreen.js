@@ -1,11 +1,8 @@
 import { useState } from "react";
-import { View } from "react-native";
 import { useDialogs } from "../../../components/dialogs/useDialogs";
 import { EmptyState } from "../../../components/EmptyState";
-import { HintStrip } from "../../../components/HintStrip";
 import { IconButton } from "../../../components/IconButton";
 import { QueryScreen, StackScreen } from "../../../components/layout/StackScreen";
-import { SegmentedControl } from "../../../components/SegmentedControl";
 import { getJobOverview } from "../../../database/jobLists";
 import { getArea } from "../../../domain/jobAreas";
 import { isJobFinished } from "../../../domain/jobStatus";
@@ -19,33 +16,9 @@ import { useJobMenu } from "../useJobMenu";
 import { useJobNavigation } from "../useJobNavigation";
 import { AreaDialog } from "./AreaDialog";
 import { OverviewAction } from "./OverviewAction";
+import { OverviewHeader } from "./OverviewHeader";
 import { OverviewList } from "./OverviewList";
-import { OverviewSummary } from "./OverviewSummary";
-
-const OUTCOME_FILTERS = ["all", "pending", "fail", "skipped"];
-
-function OverviewHeader({ job, outcomeFilter, onFilterChange }) {
-  const { t, formatDate } = useLocalizer();
-
-  return (
-    <View className="gap-3 pb-3">
-      {isJobFinished(job) && (
-        <HintStrip
-          icon="lock-closed"
-          text={t("jobs:overview.finishedOn", { date: formatDate(job.finishedAt) })}
-          detail={t("jobs:overview.readOnly")}
-        />
-      )}
-      <OverviewSummary outcomeCounts={job.outcomeCounts} />
-      <SegmentedControl
-        label={t("jobs:overview.filter")}
-        options={OUTCOME_FILTERS.map((value) => ({ value, label: t(`jobs:overview.filters.${value}`) }))}
-        value={outcomeFilter}
-        onChange={onFilterChange}
-      />
-    </View>
-  );
-}
+import { QuickJobActions } from "./QuickJobActions";
 
 function JobOverview({ job, jobPoints, resumePoint }) {
   const localizer = useLocalizer();
@@ -90,6 +63,7 @@ function JobOverview({ job, jobPoints, resumePoint }) {
         ListHeaderComponent={
           <OverviewHeader job={job} outcomeFilter={outcomeFilter} onFilterChange={setOutcomeFilter} />
         }
+        ListFooterComponent={job.mode === "quick" ? <QuickJobActions job={job} onAddPoint={addPoint} /> : null}
         ListEmptyComponent={
           <EmptyState
             illustration="search"

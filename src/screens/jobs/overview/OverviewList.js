@@ -2,7 +2,6 @@ import { useMemo } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { ScreenList } from "../../../components/layout/ScreenList";
-import { groupJobPointsByLevel } from "../../../domain/jobAreas";
 import { formatLocationPath } from "../../../domain/text";
 import { useLocalizer } from "../../../locales/useLocalizer";
 import { COLUMN_WIDTH_PT, GUTTER_PT } from "../../../theme/tokens";
@@ -10,6 +9,7 @@ import { mergeClasses } from "../../../utils/mergeClasses";
 import { getProgressValues } from "../describeJob";
 import { AreaTile } from "./AreaTile";
 import { JobPointRow } from "./JobPointRow";
+import { groupJobPointsByLevel } from "./overviewLevels";
 import { createOverviewRows, TILE_GAP_PT } from "./overviewRows";
 
 const CARD_PADDING_PT = 14;
@@ -42,12 +42,14 @@ function TileRow({ areas, columnCount, currentAreaId, onOpenArea }) {
 
 /** One card for each floor, with rows for its own points and tiles for its units or rooms. */
 export function OverviewList({ jobPoints, outcomeFilter, currentAreaId, onOpenArea, onOpenPoint, ...listProps }) {
+  const { t } = useLocalizer();
   const { width, fontScale } = useWindowDimensions();
+  const stateLength = t("common:outcomeCount.skipped", { count: 1 }).length;
   const contentWidth = Math.min(width, COLUMN_WIDTH_PT) - 2 * (GUTTER_PT + CARD_PADDING_PT);
   const levels = useMemo(() => groupJobPointsByLevel(jobPoints), [jobPoints]);
   const rows = useMemo(
-    () => createOverviewRows(levels, outcomeFilter, { contentWidth, fontScale }),
-    [levels, outcomeFilter, contentWidth, fontScale],
+    () => createOverviewRows(levels, outcomeFilter, { contentWidth, fontScale, stateLength }),
+    [levels, outcomeFilter, contentWidth, fontScale, stateLength],
   );
 
   function renderRow({ item: { type, isLast, level, jobPoint, areas, columnCount } }) {

@@ -1,26 +1,29 @@
-import { getOutcome } from "../../../domain/outcomes";
+import { getOutcome, getOverallOutcome } from "../../../domain/outcomes";
 import { splitIntoChunks } from "../../../utils/collections";
 
 export const TILE_GAP_PT = 8;
 
-const MIN_TILE_WIDTH_PT = 74;
 const MAX_TILE_WIDTH_PT = 136;
 const TILE_PADDING_PT = 10;
-// The mean advance of Inter Bold at the size of a tile's name.
-const CHARACTER_WIDTH_PT = 8;
+// The mean advances of Inter at the sizes of a tile's name and state.
+const NAME_CHARACTER_WIDTH_PT = 8;
+const STATE_CHARACTER_WIDTH_PT = 6.3;
 
-/** Returns how many tiles fit side by side without wrapping the longest name of `areas`. */
-function getColumnCount(areas, { contentWidth, fontScale }) {
+/** Returns how many tiles fit in a row without wrapping a name of `areas` or a state of `stateLength`. */
+function getColumnCount(areas, { contentWidth, fontScale, stateLength }) {
   const maxNameLength = areas.reduce((length, area) => Math.max(length, area.name.length), 0);
-  const nameWidth = maxNameLength * CHARACTER_WIDTH_PT + TILE_PADDING_PT;
-  const tileWidth = Math.min(MAX_TILE_WIDTH_PT, Math.max(MIN_TILE_WIDTH_PT, nameWidth) * fontScale);
-  return Math.max(1, Math.floor((contentWidth + TILE_GAP_PT) / (tileWidth + TILE_GAP_PT)));
+  const textWidth = Math.max(maxNameLength * NAME_CHARACTER_WIDTH_PT, stateLength * STATE_CHARACTER_WIDTH_PT);
+  const tileWidth = Math.min(MAX_TILE_WIDTH_PT, textWidth * fontScale + TILE_PADDING_PT);
+  const fittingCount = Math.floor((contentWidth + TILE_GAP_PT) / (tileWidth + TILE_GAP_PT));
+  return Math.max(1, Math.min(areas.length, fittingCount));
 }
 
 function createLevelRows(level, outcomeFilter, layout) {
   const isUnfiltered = outcomeFilter === "all";
   const jobPoints = level.ownPoints.filter((jobPoint) => isUnfiltered || getOutcome(jobPoint) === outcomeFilter);
-  const areas = level.areas.filter((area) => isUnfiltered || area.outcomeCounts[outcomeFilter] > 0);
+  const areas = level.areas
+    .filter((area) => isUnfiltered || area.outcomeCounts[outcomeFilter] > 0)
+    .map((area) => ({ ...area, outcome: isUnfiltered ? getOverallOutcome(area.outcomeCounts) : outcomeFilter }));
   if (jobPoints.length === 0 && areas.length === 0) {
     return [];
   }
