@@ -1,5 +1,6 @@
 import { syncOpenJobs } from "../database/jobSync";
-import { assertCapacity } from "../database/structure";
+import { listStructureRows } from "../database/structure";
+import { getSizeError } from "../domain/structureLimits";
 import { countItemsByKind } from "../domain/structureTree";
 import { ALL_ROWS, forEachPage } from "./scopes";
 
@@ -68,6 +69,14 @@ function restoreArchivedAncestors(target) {
   `);
 }
 
+async function assertBuildingSize(target, buildingId) {
+  const mergedCounts = countItemsByKind(await listStructureRows(target, buildingId));
+  const sizeError = getSizeError(countItemsByKind([]), mergedCounts);
+  if (sizeError) {
+    throw sizeError;
+  }
+}
+
 /** Adds and updates the records of `tableName`, and calls `handleMerged(records)` for each page of those. */
 function mergeTable(source, target, tableName, handleMerged) {
   return forEachComparedPage(source, target, tableName, async ({ added, updated }) => {
@@ -99,7 +108,7 @@ export async function mergeRecords(source, target) {
   await restoreArchivedAncestors(target);
 
   for (const buildingId of changedBuildingIds) {
-    await assertCapacity(target, buildingId, countItemsByKind([]));
+    await assertBuildingSize(target, buildingId);
     await syncOpenJobs(target, buildingId);
   }
 }

@@ -68,7 +68,10 @@ describe("Import a file", () => {
   });
 
   test("says so when the file holds nothing new", async () => {
-    await pickFile(filledEnvironment, await exportFile(filledEnvironment));
+    await pickFile(await createTestEnvironment(), await exportFile(filledEnvironment));
+    await pressButton("Import");
+
+    await pressButton(/Import a file/);
 
     expect(screen.getByText("Nothing new in this file")).toBeOnTheScreen();
   });
