@@ -1,3 +1,4 @@
+import { execFileSync } from "node:child_process";
 import fs from "node:fs";
 
 const SIGNATURE_POINTS = JSON.parse(
@@ -41,11 +42,13 @@ export async function signAndFinish(app) {
   await waitForReport(app);
 }
 
-/** Presses Share, which the preview turns into a download, and returns `{ fileName, bytes }`. */
+/** Presses Share, which the preview turns into a download, and returns `{ fileName, bytes, pages }`. */
 export async function downloadReport(app) {
   const [download] = await Promise.all([
     app.page.waitForEvent("download"),
     app.pressButton(app.t("signing:preview.share")),
   ]);
-  return { fileName: download.suggestedFilename(), bytes: fs.readFileSync(await download.path()) };
+  const bytes = fs.readFileSync(await download.path());
+  const pages = JSON.parse(execFileSync(process.execPath, ["test/support/readPdfCommand.mjs"], { input: bytes }));
+  return { fileName: download.suggestedFilename(), bytes, pages };
 }

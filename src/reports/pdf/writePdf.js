@@ -6,13 +6,14 @@ import { serializeMarkup, splitIntoParts } from "./reportParts";
 async function printParts(services, report, workDirectory, { signal, onProgress }) {
   const parts = await splitIntoParts(services.fileStorage, report.blocks);
   const partPaths = parts.map((blocks, partIndex) => `${workDirectory}/part-${partIndex}.pdf`);
-  // Merging counts as one more step.
-  const stepCount = parts.length + 1;
+  // Building the blocks and merging the parts count as one step each.
+  const reportProgress = (printedCount) => onProgress?.({ fraction: (printedCount + 1) / (parts.length + 2) });
+  reportProgress(0);
   let pageCount = 0;
   for (const [partIndex, blocks] of parts.entries()) {
     const html = await serializeMarkup(services.fileStorage, report.renderPart(blocks));
     pageCount += await printPart(services, html, partPaths[partIndex], signal);
-    onProgress?.({ fraction: (partIndex + 1) / stepCount });
+    reportProgress(partIndex + 1);
   }
   return { partPaths, pageCount };
 }

@@ -13,6 +13,7 @@ import { useJobMenu } from "../jobs/useJobMenu";
 import { OutcomeSummary } from "./OutcomeSummary";
 import { ReportProgress } from "./ReportProgress";
 import { ReportViewer } from "./ReportViewer";
+import { useReportFile } from "./useReportFile";
 import { useReportSending } from "./useReportSending";
 import { useReportTask } from "./useReportTask";
 
@@ -36,6 +37,7 @@ export function ReportPreview({ job }) {
   const navigation = useNavigation();
   const context = useAppContext();
   const hasSummary = useWindowDimensions().height >= MIN_SUMMARY_WINDOW_HEIGHT_PT;
+  const reportFile = useReportFile(job);
   const openMenu = useJobMenu(job);
   const regenerate = useReportTask(async (options) => {
     await regenerateReport(context, job.id, options);
@@ -69,7 +71,7 @@ export function ReportPreview({ job }) {
           onPress={() => openMenu(menuOptions)}
         />
       }
-      footer={regenerate.isRunning ? <ReportProgress /> : <SendButtons job={job} />}
+      footer={regenerate.isRunning ? <ReportProgress /> : !reportFile.isUnavailable && <SendButtons job={job} />}
     >
       {hasSummary && (
         <View className={mergeClasses(COLUMN_CLASSES, "pb-3 pt-1")}>
@@ -79,7 +81,7 @@ export function ReportPreview({ job }) {
           />
         </View>
       )}
-      <ReportViewer job={job} onRegenerate={regenerate.run} />
+      <ReportViewer reportFile={reportFile} onRegenerate={regenerate.run} />
     </StackScreen>
   );
 }

@@ -1,5 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
-import { useState } from "react";
 import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { EmptyState } from "../../components/EmptyState";
@@ -7,7 +5,6 @@ import { COLUMN_CLASSES, useContentBottomPadding } from "../../components/layout
 import { ScreenScrollView } from "../../components/layout/ScreenScrollView";
 import { Spinner } from "../../components/Spinner";
 import { useLocalizer } from "../../locales/useLocalizer";
-import { ensureReportFile } from "../../reports/finishJob";
 import { useAppContext } from "../../state/AppContext";
 import { mergeClasses } from "../../utils/mergeClasses";
 
@@ -24,19 +21,14 @@ function LoadingState() {
   );
 }
 
-/** Shows a finished job's PDF, which is regenerated first if its file is missing. */
-export function ReportViewer({ job, onRegenerate }) {
+/** Shows `reportFile`, a result of `useReportFile`. */
+export function ReportViewer({ reportFile, onRegenerate }) {
   const { t } = useLocalizer();
-  const { services, database } = useAppContext();
-  const { PdfView, fileStorage } = services;
+  const { pdfPath, isUnavailable, markUnreadable } = reportFile;
+  const { PdfView, fileStorage } = useAppContext().services;
   const paddingBottom = useContentBottomPadding();
-  const [unreadablePath, setUnreadablePath] = useState(null);
-  const { data: pdfPath, isError } = useQuery({
-    queryKey: ["reportFile", job.id, job.pdfPath],
-    queryFn: () => ensureReportFile({ services, database }, job.id),
-  });
 
-  if (isError || pdfPath === unreadablePath) {
+  if (isUnavailable) {
     return (
       <ScreenScrollView>
         <EmptyState
@@ -57,12 +49,7 @@ export function ReportViewer({ job, onRegenerate }) {
     <View className={mergeClasses(COLUMN_CLASSES, "flex-1")} style={{ paddingBottom }}>
       <View className="flex-1 overflow-hidden rounded-control">
         {pdfPath ? (
-          <PdfView
-            key={pdfPath}
-            uri={fileStorage.getUri(pdfPath)}
-            style={PDF_VIEW_STYLE}
-            onError={() => setUnreadablePath(pdfPath)}
-          />
+          <PdfView key={pdfPath} uri={fileStorage.getUri(pdfPath)} style={PDF_VIEW_STYLE} onError={markUnreadable} />
         ) : (
           <LoadingState />
         )}

@@ -18,7 +18,7 @@ export function SigningForm({ job, signatures }) {
   const { t } = useLocalizer();
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
-  const { control, noticeId, hasFieldErrors, hasUnsavedStrokes, submitSignatures } = useSignatureForm(job, signatures);
+  const { control, noticeId, hasCanvasError, hasUnsavedStrokes, submitSignatures } = useSignatureForm(job, signatures);
   const finish = useFinishJob(job.id);
   useSigningLeaveGuard({ hasUnsavedStrokes, isFinishing: finish.isRunning });
 
@@ -36,7 +36,7 @@ export function SigningForm({ job, signatures }) {
         isReady && (
           <FinishFooter
             finish={finish}
-            noticeId={hasFieldErrors ? "invalid" : noticeId}
+            noticeId={hasCanvasError ? "invalid" : noticeId}
             onFinish={() => submitSignatures(finish.run)}
           />
         )
@@ -61,7 +61,7 @@ export function SigningForm({ job, signatures }) {
           </View>
         ) : (
           <EmptyState
-            illustration="reports"
+            illustration="buildings"
             title={t("signing:pending.title")}
             message={t("signing:pending.message")}
             action={{ label: t("signing:openJob"), onPress: () => navigation.popTo("JobOverview", { jobId: job.id }) }}

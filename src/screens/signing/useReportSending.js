@@ -32,7 +32,7 @@ export function useReportSending(job) {
     const contactOptions = contacts.map(({ name, role, email }) => ({
       icon: "person",
       title: name,
-      subtitle: joinParts([role, email]),
+      subtitle: joinParts([role, email], "\n"),
       value: [email],
     }));
     const allOption = { icon: "people", title: t("signing:preview.allContacts"), value: addresses };

@@ -38,7 +38,8 @@ export function useSignatureForm(job, signatures) {
     control,
     /** Why there is no signature: "changed" or "unsigned". It is null again with the first stroke. */
     noticeId: strokes.length === 0 ? noticeId : null,
-    hasFieldErrors: SIGNATURE_ROLES.some((role) => formState.errors[role]),
+    /** A canvas cannot take the focus, so its error may be outside the visible area. */
+    hasCanvasError: SIGNATURE_ROLES.some((role) => formState.errors[role]?.strokes),
     hasUnsavedStrokes: strokes.some((stroke) => !storedStrokes.includes(stroke)),
     submitSignatures: (onValid) =>
       handleSubmit((drafts) => (drafts.length > 0 ? onValid(drafts) : setNoticeId("unsigned")))(),
