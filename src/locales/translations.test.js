@@ -53,7 +53,8 @@ test("every permission text exists in German", () => {
 
 test("every key that the source names has a text", () => {
   const definedKeys = listTexts(RESOURCES.en).map(([key]) => key.replace(".", ":"));
-  const isDefined = (key) => definedKeys.some((definedKey) => definedKey === key || definedKey.startsWith(`${key}_`));
+  // A key can also name a plural text or a group of texts.
+  const isDefined = (key) => definedKeys.some((definedKey) => new RegExp(`^${key}($|[_.])`).test(definedKey));
 
   expect(listKeysInSource().filter((key) => !isDefined(key))).toEqual([]);
 });
