@@ -17,7 +17,8 @@ function buildCondition({ query = "", customerId, buildingId, dateRange, afterRo
     customerId && ["customer_id = ?", customerId],
     buildingId && ["building_id = ?", buildingId],
     dateRange && ["finished_at >= ?", dateRange.startsAt],
-    dateRange?.endsAt && ["finished_at <= ?", dateRange.endsAt],
+    // SQLite seeks to only one upper bound, and that of afterRow is the tighter one.
+    dateRange?.endsAt && !afterRow && ["finished_at <= ?", dateRange.endsAt],
     afterRow && ["(finished_at, id) < (?, ?)", afterRow.finishedAt, afterRow.id],
     ...getSearchTerms(query).map((term) => ["instr(search_text, ?) > 0", term]),
   ].filter(Boolean);
