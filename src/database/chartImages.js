@@ -1,15 +1,16 @@
 import { getChannel } from "../procedures/templates";
 import { resolveAttemptProcedure } from "./attempts";
+import { getEditableJob } from "./jobLifeCycle";
 import { getJobPoint } from "./jobPoints";
 import { listChartPoints } from "./samples";
 
 /**
  * Returns the timed runs with samples, of a job's finished attempts, that have no chart image yet.
- * Each has the `jobPointId` and the `parameters` of its attempt.
+ * Each has its `jobId`, its `jobPointId` and the `parameters` of its attempt.
  */
 export function listUncapturedRecordings(connection, jobId) {
   return connection.getAll(
-    `SELECT recordings.*, attempts.job_point_id, attempts.parameters
+    `SELECT recordings.*, job_points.job_id, attempts.job_point_id, attempts.parameters
      FROM job_points
      JOIN attempts ON attempts.job_point_id = job_points.id
      JOIN recordings ON recordings.attempt_id = attempts.id
@@ -32,16 +33,8 @@ export async function getChartData(connection, { id, jobPointId, parameters, ste
   };
 }
 
-/**
- * An image is derived from the samples, so storing it is no edit of the job and keeps the signatures. If the recording
- * was deleted during the capture, the image is removed.
- */
-export async function saveChartImagePath(connection, { id, attemptId }, chartImagePath) {
-  const { changes } = await connection.run(
-    "UPDATE recordings SET chart_image_path = ? WHERE id = ? AND attempt_id = ?",
-    [chartImagePath, id, attemptId],
-  );
-  if (changes === 0) {
-    connection.removeFileAfterCommit(chartImagePath);
-  }
+/** An image is derived from the samples, so storing it keeps the job's status and signatures. */
+export async function saveChartImagePath(connection, { id, jobId }, chartImagePath) {
+  await getEditableJob(connection, jobId);
+  await connection.updateRow("recordings", id, { chartImagePath });
 }

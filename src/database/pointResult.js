@@ -1,8 +1,8 @@
 import { getOutcome } from "../domain/outcomes";
 import { findResultAttempt } from "../domain/resultAttempt";
 import { listAttempts, resolveAttemptProcedure } from "./attempts";
-import { getJobRow } from "./jobLifeCycle";
-import { findNextPendingJobPoint, getJobPoint } from "./jobPoints";
+import { getJobPoint } from "./jobPoints";
+import { getJob } from "./jobs";
 import { listRecordings } from "./recordings";
 
 /** Returns a job point with the attempt behind its outcome (or null), that attempt's recordings, and the others. */
@@ -11,12 +11,11 @@ export async function getPointResult(connection, jobPointId) {
   const attempts = (await listAttempts(connection, jobPointId)).filter(({ evaluation }) => evaluation);
   const attempt = findResultAttempt(getOutcome(jobPoint), attempts);
   return {
-    job: await getJobRow(connection, jobPoint.jobId),
+    job: await getJob(connection, jobPoint.jobId),
     jobPoint,
     attempt,
     procedure: resolveAttemptProcedure(jobPoint, attempt),
     recordings: attempt ? await listRecordings(connection, attempt.id) : [],
     otherAttempts: attempts.filter((otherAttempt) => otherAttempt !== attempt),
-    hasPendingPoint: Boolean(await findNextPendingJobPoint(connection, jobPoint.jobId, jobPointId)),
   };
 }

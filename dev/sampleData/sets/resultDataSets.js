@@ -7,6 +7,7 @@ import { saveCompletedRecording } from "../../../src/database/recordings";
 import { getSensorSource } from "../../../src/recording/sensorSource";
 import { FAKE_THERMOMETER } from "../../fakeSensorDevices";
 import { getWaveformValue } from "../../fakeSensorWaveforms";
+import { finishSampleJob } from "../finishSampleJob";
 import { measureJobPoint } from "../measureJobPoint";
 import { createSampleBuilding } from "../sampleBuildings";
 
@@ -93,4 +94,17 @@ export const resultDataSets = {
       ...(await createTapResults(connection)),
       ...(await createGasResults(connection)),
     })),
+
+  /** Returns the parameters of the PointResult route for the only point of a finished job. */
+  async finishedPointResult(context) {
+    const routeParams = await context.database.write((connection) =>
+      measureQuickJob(
+        connection,
+        { templateId: "general-humidity", name: "Humidity", location: "Cellar" },
+        { values: 61.5 },
+      ),
+    );
+    await finishSampleJob(context, routeParams.jobId);
+    return routeParams;
+  },
 };

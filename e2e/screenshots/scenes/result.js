@@ -24,6 +24,11 @@ export async function showResults(app, captureState) {
   await captureState("result-redo");
 }
 
+export async function showReadOnlyResult(app, captureState) {
+  await openResult(app, await app.loadSampleData("finishedPointResult"));
+  await captureState("result-read-only");
+}
+
 export async function showPhotos(app, captureState) {
   const { pass } = await app.loadSampleData("pointResults");
   await openResult(app, pass);

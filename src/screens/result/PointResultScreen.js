@@ -10,6 +10,7 @@ import { formatLocationPath } from "../../domain/text";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 import { playHaptic } from "../../utils/haptics";
+import { JobProgress } from "../runner/JobProgress";
 import { AttachmentCard } from "./AttachmentCard";
 import { AttemptList } from "./AttemptList";
 import { ProcedureCard } from "./ProcedureCard";
@@ -21,7 +22,7 @@ import { ResultHeadline } from "./ResultHeadline";
 const OUTCOME_HAPTICS = { pass: "success", recorded: "success", incomplete: "warning", fail: "error" };
 
 function PointResult({ pointResult, isNew }) {
-  const { job, jobPoint, attempt, procedure, recordings, otherAttempts, hasPendingPoint } = pointResult;
+  const { job, jobPoint, attempt, procedure, recordings, otherAttempts } = pointResult;
   const { t } = useLocalizer();
   const isReadOnly = isJobFinished(job);
   const haptic = isNew && OUTCOME_HAPTICS[getOutcome(jobPoint)];
@@ -36,9 +37,10 @@ function PointResult({ pointResult, isNew }) {
     <StackScreen
       title={jobPoint.name}
       subtitle={formatLocationPath(jobPoint.locationPath) || job.location}
-      footer={!isReadOnly && <ResultActions jobPoint={jobPoint} hasPendingPoint={hasPendingPoint} />}
+      footer={!isReadOnly && <ResultActions jobPoint={jobPoint} hasPendingPoint={job.outcomeCounts.pending > 0} />}
     >
       <ScreenScrollView>
+        {isNew && <JobProgress outcomeCounts={job.outcomeCounts} />}
         <EntranceView fromScale={isNew ? 0.86 : 0.98}>
           <ResultHeadline jobPoint={jobPoint} evaluation={attempt?.evaluation} />
         </EntranceView>
