@@ -5,7 +5,7 @@ const DIRECTION_MARK_PATTERN = /[\u200e\u200f\u202a-\u202e]/g;
 
 function getDialString(phone) {
   // In "+49 (0)40 …" the trunk prefix in brackets is not dialled.
-  const dialledPart = phone.includes("+") ? phone.replace("(0)", "") : phone;
+  const dialledPart = phone.replace(/(\d\s*)\(0\)/, "$1");
   return dialledPart.replace(/[^\d+]/g, "");
 }
 

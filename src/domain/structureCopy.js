@@ -15,6 +15,13 @@ function getFloorPrefix(unit) {
   return Number(FLOOR_PREFIX_PATTERN.exec(unit.name)?.[1]);
 }
 
+function replaceFloorPrefix(name, floorNumber) {
+  return name.replace(
+    FLOOR_PREFIX_PATTERN,
+    (_, prefix, rest) => String(floorNumber).padStart(prefix.length, "0") + rest,
+  );
+}
+
 function createConsecutiveNumbering(rows) {
   const numberedNames = collectNumberedUnitNames(rows);
   const usedNames = collectNames(rows.filter((row) => row.kind === "unit"));
@@ -37,7 +44,7 @@ function createConsecutiveNumbering(rows) {
 function createUnitNumbering(rows, [source, ...descendants], copyName) {
   const units = descendants.filter((row) => row.kind === "unit");
   if (source.kind === "floor" && units.every((unit) => getFloorPrefix(unit) === getFloorNumber(source.name))) {
-    return (name) => name.replace(FLOOR_PREFIX_PATTERN, `${getFloorNumber(copyName)}$2`);
+    return (name) => replaceFloorPrefix(name, getFloorNumber(copyName));
   }
   return createConsecutiveNumbering(rows);
 }

@@ -2,6 +2,8 @@ import { saveBuilding } from "../../../src/database/buildings";
 import { createPlannedJob } from "../../../src/database/jobCreation";
 import { listJobPoints } from "../../../src/database/jobPoints";
 import { skipJobPoints } from "../../../src/database/jobPointSkipping";
+import { finishSampleJob } from "../finishSampleJob";
+import { measureJobPoint } from "../measureJobPoint";
 import { createSampleBuilding, createSampleCustomer } from "../sampleBuildings";
 
 const CONTACTS = [
@@ -34,5 +36,16 @@ export const buildingDataSets = {
       );
       return { customerId, buildingId };
     });
+  },
+
+  async customerWithReport(context) {
+    const jobId = await context.database.write(async (connection) => {
+      const plannedJobId = await createPlannedJob(connection, { buildingId: await createSampleBuilding(connection) });
+      for (const { id, templateId } of await listJobPoints(connection, plannedJobId)) {
+        await measureJobPoint(connection, id, { values: templateId === "hot-tap" ? 58.4 : 12.6 });
+      }
+      return plannedJobId;
+    });
+    await finishSampleJob(context, jobId);
   },
 };

@@ -46,3 +46,12 @@ export async function showCustomerList(app, captureState) {
   await app.waitForText(t("common:validation.email"));
   await captureState("customers-editor-contacts");
 }
+
+export async function showCustomerExport(app, captureState) {
+  await app.loadSampleData("customerWithReport");
+  await app.openTab("Customers");
+  await app.pressButton("Wohnbau Nord");
+  await app.pressButton(app.t("customers:export.title"));
+  await app.waitForText(app.t("archive:export.ready"));
+  await captureState("customers-export");
+}

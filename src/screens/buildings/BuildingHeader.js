@@ -25,7 +25,7 @@ export function BuildingHeader({ building, rows }) {
       <RecordHeaderCard
         {...BUILDING_STYLE}
         name={building.name}
-        subtitle={joinParts([building.customerName, building.address])}
+        subtitle={joinParts([building.customerName, building.address], "\n")}
         notes={building.notes}
         onEdit={() => navigation.navigate("BuildingEditor", { buildingId: building.id })}
       />

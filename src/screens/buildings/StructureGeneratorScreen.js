@@ -19,6 +19,7 @@ function StructureGenerator({ building, structure, parentId }) {
 
   const definition = {
     schema: createPlanSchema(localizer),
+    mode: "onChange",
     defaultValues: getPlanFormValues(kinds, localizer),
     saveValues: (connection, plan) =>
       generateStructure(connection, { buildingId: building.id, parentId }, plan, localizer),

@@ -1,26 +1,13 @@
 import { useDialogs } from "../../components/dialogs/useDialogs";
 import { countPointUsage } from "../../database/structureDeletion";
-import { countItemsByKind, isPoint } from "../../domain/structureTree";
-import { joinParts } from "../../domain/text";
+import { isPoint } from "../../domain/structureTree";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { useAppContext } from "../../state/AppContext";
-import { describeCounts } from "./structureTexts";
-
-function describeDeletion(descendants, { recordedCount, pendingCount }, localizer) {
-  const { t } = localizer;
-  const contents = describeCounts(countItemsByKind(descendants), localizer).join(", ");
-  const sentences = [
-    contents && t("buildings:delete.contents", { contents }),
-    recordedCount > 0 && t("buildings:delete.archived", { count: recordedCount }),
-    pendingCount > 0 && t("buildings:delete.pending", { count: pendingCount }),
-    t("buildings:delete.irreversible"),
-  ];
-  return joinParts(sentences, " ");
-}
+import { DeletionSummary } from "./DeletionSummary";
 
 /** Returns `confirmDeletion(subtreeRows)`, which asks whether to delete the first row and states what goes with it. */
 export function useDeletionConfirmation() {
-  const localizer = useLocalizer();
+  const { t } = useLocalizer();
   const { database } = useAppContext();
   const { confirmAction } = useDialogs();
 
@@ -31,9 +18,10 @@ export function useDeletionConfirmation() {
     return confirmAction({
       icon: "trash",
       tone: "fail",
-      title: localizer.t("buildings:delete.title", { name }),
-      message: describeDeletion(descendants, usage, localizer),
-      confirmLabel: localizer.t("common:actions.delete"),
+      title: t("buildings:delete.title", { name }),
+      message: t("buildings:delete.irreversible"),
+      confirmLabel: t("common:actions.delete"),
+      children: <DeletionSummary descendants={descendants} {...usage} />,
     });
   };
 }

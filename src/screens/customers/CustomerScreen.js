@@ -8,6 +8,8 @@ import { listBuildings } from "../../database/buildings";
 import { countCustomerJobs, getCustomer } from "../../database/customers";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
+import { ExportPanel } from "../archive/ExportPanel";
+import { useCustomerExport } from "../archive/useCustomerExport";
 import { CUSTOMER_BUILDING_RECORD_TYPE } from "../buildings/buildingRecordType";
 import { RecordRow } from "../records/RecordRow";
 import { CustomerDetails } from "./CustomerDetails";
@@ -25,6 +27,7 @@ function CustomerOverview({ customer, buildings, jobCount, finishedJobCount }) {
   const { t } = useLocalizer();
   const navigation = useNavigation();
   const requestDeletion = useCustomerDeletion(customer, jobCount);
+  const { exportJobs, isPanelVisible } = useCustomerExport(customer.id);
 
   const createButton = (
     <Button
@@ -47,13 +50,15 @@ function CustomerOverview({ customer, buildings, jobCount, finishedJobCount }) {
     <StackScreen
       title={t("customers:title")}
       headerAction={<IconButton icon="trash-outline" label={t("customers:delete.action")} onPress={requestDeletion} />}
-      footer={createButton}
+      footer={isPanelVisible ? <ExportPanel /> : createButton}
     >
       <ScreenList
         data={buildings}
         keyExtractor={(building) => building.id}
         renderItem={renderBuilding}
-        ListHeaderComponent={<CustomerDetails customer={customer} finishedJobCount={finishedJobCount} />}
+        ListHeaderComponent={
+          <CustomerDetails customer={customer} finishedJobCount={finishedJobCount} onExport={exportJobs} />
+        }
         ListEmptyComponent={
           <HintStrip icon="business" text={t("buildings:list.emptyTitle")} detail={t("buildings:list.emptyMessage")} />
         }

@@ -6,12 +6,13 @@ import { useDatabaseMutation } from "../../state/useAction";
  * @typedef {object} FormDefinition
  * @property {object} schema A zod schema.
  * @property {object} defaultValues
+ * @property {string} [mode] When react-hook-form first validates; by default on submit.
  * @property {(connection: object, values: object) => Promise<*>} saveValues Stores the parsed values.
  */
 
 /** Runs a FormDefinition. `onSaved` receives the result of `saveValues`; a failed save keeps the input. */
-export function useRecordForm({ schema, defaultValues, saveValues }, onSaved) {
-  const form = useForm({ defaultValues, resolver: zodResolver(schema) });
+export function useRecordForm({ schema, saveValues, ...formOptions }, onSaved) {
+  const form = useForm({ ...formOptions, resolver: zodResolver(schema) });
   const mutation = useDatabaseMutation(saveValues, { onSuccess: onSaved });
 
   return {

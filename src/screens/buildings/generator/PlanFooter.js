@@ -1,4 +1,5 @@
 import { useWatch } from "react-hook-form";
+import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { FigureRow } from "../../../components/FigureRow";
@@ -11,23 +12,28 @@ import { useLocalizer } from "../../../locales/useLocalizer";
 
 const PLANNED_KINDS = ["floor", "unit", "room", "point"];
 
-function describeNameRange(drafts, { t }) {
+function describeNameRange(drafts, sharedPrefix, { t }) {
   if (drafts.length < 2) {
     return drafts[0]?.name;
   }
-  return t("buildings:generator.nameRange", { firstName: drafts[0].name, lastName: drafts.at(-1).name });
+  const lastName = drafts.at(-1).name.slice(sharedPrefix.length).trim();
+  return t("buildings:generator.nameRange", { firstName: drafts[0].name, lastName });
 }
 
-/** Returns a text such as "1st floor to 6th floor · Flat 1 to Flat 48". */
-function describeNumbering(drafts, localizer) {
+/** Returns a text such as "1st floor to 6th floor · Flat 1 to 48". */
+function describeNumbering(plan, target, localizer) {
+  const drafts = createPlannedDrafts(plan, target, localizer);
   const floors = drafts.filter((draft) => draft.kind === "floor");
   const units = [...drafts, ...floors.flatMap((floor) => floor.children)].filter((draft) => draft.kind === "unit");
-  return joinParts([describeNameRange(floors, localizer), describeNameRange(units, localizer)]);
+  return joinParts([
+    describeNameRange(floors, "", localizer),
+    describeNameRange(units, plan.unitName ?? "", localizer),
+  ]);
 }
 
 function PlanPreview({ plan, counts, target }) {
   const localizer = useLocalizer();
-  const numberingText = describeNumbering(createPlannedDrafts(plan, target, localizer), localizer);
+  const numberingText = describeNumbering(plan, target, localizer);
   const figures = PLANNED_KINDS.filter((kind) => target.kinds.includes(kind)).map((kind) => ({
     label: localizer.t(`buildings:generator.level.${kind}`),
     value: counts[kind],
@@ -35,7 +41,9 @@ function PlanPreview({ plan, counts, target }) {
 
   return (
     <>
-      <FigureRow figures={figures} isValueFirst />
+      <View className="-mx-3">
+        <FigureRow figures={figures} isValueFirst />
+      </View>
       {numberingText ? (
         <AppText variant="caption" numberOfLines={2} className="-mt-1 text-center">
           {numberingText}

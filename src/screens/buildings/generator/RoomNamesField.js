@@ -16,13 +16,13 @@ function RoomChip({ label, icon, isSelected, ...touchableProps }) {
     <Touchable
       aria-label={label}
       className={mergeClasses(
-        "min-h-12 max-w-full flex-row items-center gap-1.5 rounded-full px-3.5",
+        "min-h-12 grow basis-[46%] flex-row items-center gap-1.5 rounded-control pl-3 pr-1",
         isSelected ? "bg-accentFill" : "bg-field",
       )}
       {...touchableProps}
     >
       <Icon name={icon} size={17} tone={tone} />
-      <AppText variant="strong" tone={tone} numberOfLines={1} className="shrink">
+      <AppText variant="strong" tone={tone} numberOfLines={2} className="shrink text-[14px]">
         {label}
       </AppText>
     </Touchable>
