@@ -1,7 +1,3 @@
-export function getDefaultParameters(template) {
-  return applyDefaultParameters(template, {});
-}
-
 /** Returns `parameters` with a default for each absent value, and without ids that `template` does not have. */
 export function applyDefaultParameters(template, parameters) {
   const entries = template.parameters.map((parameter) => [parameter.id, parameters[parameter.id] ?? parameter.default]);

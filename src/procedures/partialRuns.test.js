@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createSamples, evaluateTemplate } from "../../test/support/procedureAttempts";
 
 const INCOMPLETE = { result: "none", isIncomplete: true };

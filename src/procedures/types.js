@@ -53,6 +53,11 @@
  * @property {Limit | null} limit Null if the value is only recorded, or if `hasUnknownLimit`.
  * @property {boolean} hasUnknownLimit A parameter that sets the limit is missing; `limitText` describes the limit.
  * @property {boolean} isTarget The limit, if any, is the point's own target.
+ * @property {number} [offsetSec]
+ * @property {LocalizedText} [limitText]
+ * @property {LocalizedText} [invalidText] Explains a formula result of null.
+ * @property {LocalizedText} [advice] Applies on a fail.
+ * @property {{ limit: Limit, advice: LocalizedText }[]} adviceRanges
  */
 
 /**

@@ -29,7 +29,7 @@ export function LimitsField({ control, name, template }) {
       <HintStrip
         icon="list"
         text={localizer.t("procedures:fields.showDetails")}
-        className="mt-1.5"
+        className="mt-2"
         onPress={() => openDialog(ProcedureDetailsDialog, { template, parameters })}
       />
     </FieldFrame>
