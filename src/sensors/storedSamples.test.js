@@ -33,8 +33,8 @@ async function startRun({ database, sensorStore }, templateId) {
     return startAttempt(connection, jobPointId, PARAMETERS);
   });
   const [deviceChannel] = matchChannel(channel, sensorStore.getState().device).candidates;
-  const recorder = createRecorder({ database, sensorStore, attemptId, procedure, stepId, recordings: [] }).getState();
-  await recorder.start({ deviceChannels: { [channel.id]: deviceChannel } });
+  const recorder = createRecorder({ database, sensorStore, procedure, stepId, recordings: [] }).getState();
+  await recorder.start({ deviceChannels: { [channel.id]: deviceChannel }, getAttemptId: () => attemptId });
 
   return async function stopRun() {
     await recorder.stop();
