@@ -7,6 +7,7 @@ import { StatisticsRow } from "../result/StatisticsRow";
 import { LiveReading } from "./LiveReading";
 import { useRecorderStore, useRunnerStore } from "./RunnerContext";
 import { useLiveValue } from "./useLiveValue";
+import { useRunnerLayout } from "./useRunnerLayout";
 import { ValueTab } from "./ValueTab";
 
 function ChannelTab({ binding, ...tabProps }) {
@@ -22,6 +23,8 @@ function RunReading(readingProps) {
 }
 
 function RunChart({ step, channel }) {
+  const { isVeryShort } = useRunnerLayout();
+  const hasStatistics = !isVeryShort || step.channels.length === 1;
   const procedure = useRunnerStore((state) => state.procedure);
   const series = useRecorderStore((state) => state.series[channel.id]);
 
@@ -30,7 +33,7 @@ function RunChart({ step, channel }) {
       <View className="min-h-28 grow">
         <RecordingChart procedure={procedure} stepId={step.id} channel={channel} series={series} />
       </View>
-      <StatisticsRow statistics={series.statistics} channel={channel} />
+      {hasStatistics && <StatisticsRow statistics={series.statistics} channel={channel} />}
     </>
   );
 }

@@ -19,12 +19,12 @@ function ReadingList({ readings }) {
   const localizer = useLocalizer();
 
   return (
-    <View className="w-full max-w-sm gap-1.5 rounded-card bg-primary/10 px-3.5 py-3">
+    <View className="w-full max-w-sm gap-1 rounded-card bg-primary/10 px-3.5 py-2.5">
       <AppText variant="caption">{localizer.t("runner:manual.requiredReadings")}</AppText>
       {readings.map((reading) => (
         <View key={reading.index} accessible className="flex-row items-center gap-2">
           <Icon name={reading.value === null ? "time-outline" : "checkmark-circle"} size={18} />
-          <AppText variant="strong" className="flex-1">
+          <AppText variant="strong" className="flex-1 text-[14px] leading-[18px]">
             {describeManualReading(reading, localizer)}
           </AppText>
           {reading.value !== null && (
@@ -59,7 +59,7 @@ export function ManualCountdownStep() {
       actions={isRunOpen(state) ? <StopButton onPress={actions.requestManualStop} /> : startButton}
     >
       <View className="grow items-center justify-evenly gap-2.5">
-        <CountdownRing remainingSec={remainingSec} size={isShort ? 104 : 208} />
+        <CountdownRing remainingSec={remainingSec} size={isShort ? 96 : 192} />
         <ReadingList readings={listManualReadings(state)} />
       </View>
     </StepLayout>

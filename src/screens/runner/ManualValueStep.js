@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { Keypad } from "../../components/Keypad";
 import { useLocalizer } from "../../locales/useLocalizer";
-import { getActiveReading, listManualReadings } from "../../state/runner/runnerSelectors";
+import { getActiveReading, isRunOpen, listManualReadings } from "../../state/runner/runnerSelectors";
 import { useAction } from "../../state/useAction";
 import { InputModeControl } from "./InputModeControl";
 import { ManualReading } from "./ManualReading";
@@ -71,7 +71,7 @@ export function ManualValueStep() {
     <StepLayout hasKeypad controls={controls} actions={submitButton}>
       <View className="grow justify-center gap-2">
         <ManualReading reading={reading} />
-        <StepText variant="caption" className="text-center" />
+        {!isRunOpen(state) && <StepText variant="caption" className="text-center" />}
       </View>
     </StepLayout>
   );

@@ -3,30 +3,11 @@ import { AppText } from "../../components/AppText";
 import { IconTile } from "../../components/IconTile";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { describeLimits, describeReference } from "../../procedures/describeEvaluation";
+import { hasInterimResult } from "../../state/runner/runnerSelectors";
 import { mergeClasses } from "../../utils/mergeClasses";
 import { useRunnerStore } from "./RunnerContext";
 import { useQuantityStyle } from "./useQuantityStyle";
 import { useRunnerLayout } from "./useRunnerLayout";
-
-function StepIndicator() {
-  const steps = useRunnerStore((state) => state.procedure.steps);
-  const stepIndex = useRunnerStore((state) => state.stepIndex);
-
-  return (
-    <View aria-hidden className="flex-row gap-1.5 pt-1">
-      {steps.map((step, index) => (
-        <View
-          key={step.id}
-          className={mergeClasses(
-            "h-2 rounded-full",
-            index === stepIndex ? "w-6" : "w-2",
-            index <= stepIndex ? "bg-primary" : "bg-primary/25",
-          )}
-        />
-      ))}
-    </View>
-  );
-}
 
 /** The procedure with its limits, in place of a reading. */
 export function ProcedureSummary() {
@@ -35,8 +16,12 @@ export function ProcedureSummary() {
   const quantityStyle = useQuantityStyle();
   const jobPoint = useRunnerStore((state) => state.jobPoint);
   const parameters = useRunnerStore((state) => (state.attempt ?? state.jobPoint).parameters);
+  const isResultShown = useRunnerStore(hasInterimResult);
   const reference = describeReference(jobPoint.template, localizer);
 
+  if (isShort && isResultShown) {
+    return null;
+  }
   return (
     <View className={mergeClasses("grow items-center justify-center", isShort ? "gap-2" : "gap-4 py-2")}>
       {!isShort && <IconTile {...quantityStyle} size={88} />}
@@ -59,7 +44,6 @@ export function ProcedureSummary() {
           </View>
         ))}
       </View>
-      <StepIndicator />
     </View>
   );
 }

@@ -10,7 +10,7 @@ export function ValueTab({ label, valueText, unit, isSelected, ...touchableProps
       role="radio"
       aria-checked={isSelected}
       className={mergeClasses(
-        "min-h-12 flex-1 justify-center rounded-control border px-2",
+        "min-h-12 min-w-[72px] shrink grow justify-center rounded-control border px-2",
         isSelected ? "border-primary bg-primary/15" : "border-transparent bg-primary/10",
       )}
       {...touchableProps}

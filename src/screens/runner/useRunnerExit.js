@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { use, useEffect, useState } from "react";
+import { use, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDialogs } from "../../components/dialogs/useDialogs";
 import { useLeaveGuard } from "../../components/forms/useLeaveGuard";
@@ -7,8 +7,12 @@ import { useAppContext } from "../../state/AppContext";
 import { isRunOpen, isSensorRunOpen } from "../../state/runner/runnerSelectors";
 import { RunnerStoreContext, useRunnerStore } from "./RunnerContext";
 
+function hasUnsavedInput({ manualText, hasParameterDraft }) {
+  return manualText !== "" || hasParameterDraft;
+}
+
 function needsLeaveConfirmation(state) {
-  return !state.isFinished && (isRunOpen(state) || state.manualText !== "" || state.hasParameterDraft);
+  return !state.isFinished && (isRunOpen(state) || hasUnsavedInput(state));
 }
 
 function getLeaveMessageKey(state) {
@@ -34,18 +38,6 @@ export function useRunnerExit() {
   const [openTaskCount, setOpenTaskCount] = useState(0);
   const shouldOpenResult = isFinished && isFocused && openTaskCount === 0;
 
-  useEffect(() => {
-    if (shouldOpenResult) {
-      const { id: jobPointId, jobId } = store.getState().jobPoint;
-      navigation.replace("PointResult", { jobId, jobPointId, isNew: true });
-      // Finishing the job captures whatever is still missing, and reports a failure then.
-      chartCaptureStore
-        .getState()
-        .captureMissingCharts(jobId)
-        .catch(() => {});
-    }
-  }, [shouldOpenResult, store, navigation, chartCaptureStore]);
-
   function deferResult(task) {
     setOpenTaskCount((count) => count + 1);
     return Promise.resolve(task()).finally(() => setOpenTaskCount((count) => count - 1));
@@ -53,7 +45,7 @@ export function useRunnerExit() {
 
   function confirmLeave() {
     const state = store.getState();
-    if (!isSensorRunOpen(state) && (state.manualText !== "" || state.hasParameterDraft)) {
+    if (!isSensorRunOpen(state) && hasUnsavedInput(state)) {
       return confirmDiscard();
     }
     return confirmAction({
@@ -67,5 +59,21 @@ export function useRunnerExit() {
   }
 
   const allowLeaving = useLeaveGuard(useRunnerStore(needsLeaveConfirmation), () => deferResult(confirmLeave));
+
+  const openResult = useEffectEvent(() => {
+    const { id: jobPointId, jobId } = store.getState().jobPoint;
+    const { captureMissingCharts } = chartCaptureStore.getState();
+    allowLeaving();
+    navigation.replace("PointResult", { jobId, jobPointId, isNew: true });
+    // Finishing the job captures whatever is still missing, and reports a failure then.
+    captureMissingCharts(jobId).catch(() => {});
+  });
+
+  useEffect(() => {
+    if (shouldOpenResult) {
+      openResult();
+    }
+  }, [shouldOpenResult]);
+
   return { allowLeaving, deferResult };
 }
