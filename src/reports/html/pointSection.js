@@ -38,7 +38,9 @@ function renderPhotoRows({ number, photos }, { t, formatDate }) {
 
 function renderPointCard(point, photoRow, localizer) {
   const procedureTitle = localizer.localizeText(point.template.title);
-  const heading = renderPointHeading(point, procedureTitle !== point.name && procedureTitle);
+  // The location is repeated, because the heading of the room can be on the previous page.
+  const detail = joinParts([procedureTitle !== point.name && procedureTitle, formatLocationPath(point.locationPath)]);
+  const heading = renderPointHeading(point, detail);
   const otherAttempts = point.attempts.filter((attempt) => attempt !== point.resultAttempt);
   const attemptLines = otherAttempts.map((attempt) => renderOtherAttempt(attempt, localizer));
   return markup`<section class="point">

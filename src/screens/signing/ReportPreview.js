@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "../../components/Button";
 import { IconButton } from "../../components/IconButton";
 import { COLUMN_CLASSES } from "../../components/layout/ScreenFrame";
@@ -13,12 +13,10 @@ import { useJobMenu } from "../jobs/useJobMenu";
 import { OutcomeSummary } from "./OutcomeSummary";
 import { ReportProgress } from "./ReportProgress";
 import { ReportViewer } from "./ReportViewer";
+import { useIsShortWindow } from "./useIsShortWindow";
 import { useReportFile } from "./useReportFile";
 import { useReportSending } from "./useReportSending";
 import { useReportTask } from "./useReportTask";
-
-// Below this window height the page needs all the space, and Regenerate is reached through the menu.
-const MIN_SUMMARY_WINDOW_HEIGHT_PT = 500;
 
 function SendButtons({ job }) {
   const { t } = useLocalizer();
@@ -36,7 +34,8 @@ export function ReportPreview({ job }) {
   const { t } = useLocalizer();
   const navigation = useNavigation();
   const context = useAppContext();
-  const hasSummary = useWindowDimensions().height >= MIN_SUMMARY_WINDOW_HEIGHT_PT;
+  // In a short window the page needs all the space, and Regenerate is reached through the menu.
+  const hasSummary = !useIsShortWindow();
   const reportFile = useReportFile(job);
   const openMenu = useJobMenu(job);
   const regenerate = useReportTask(async (options) => {

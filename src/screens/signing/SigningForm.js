@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { EmptyState } from "../../components/EmptyState";
 import { ScreenScrollView } from "../../components/layout/ScreenScrollView";
 import { StackScreen } from "../../components/layout/StackScreen";
@@ -11,18 +11,18 @@ import { FinishFooter } from "./FinishFooter";
 import { OutcomeSummary } from "./OutcomeSummary";
 import { SignatureCard } from "./SignatureCard";
 import { useFinishJob } from "./useFinishJob";
+import { useIsShortWindow } from "./useIsShortWindow";
 import { useSignatureForm } from "./useSignatureForm";
 import { useSigningLeaveGuard } from "./useSigningLeaveGuard";
 
 export function SigningForm({ job, signatures }) {
   const { t } = useLocalizer();
   const navigation = useNavigation();
-  const { width, height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const { control, noticeId, hasCanvasError, hasUnsavedStrokes, submitSignatures } = useSignatureForm(job, signatures);
   const finish = useFinishJob(job.id);
   useSigningLeaveGuard({ hasUnsavedStrokes, isFinishing: finish.isRunning });
 
-  const isLandscape = width > height;
   const totalCount = getTotalCount(job.outcomeCounts);
   const doneCount = totalCount - job.outcomeCounts.pending;
   const isReady = totalCount > 0 && doneCount === totalCount;
@@ -48,14 +48,14 @@ export function SigningForm({ job, signatures }) {
           action={{ label: t("signing:review"), disabled: finish.isRunning, onPress: openOverview }}
         />
         {isReady ? (
-          <View className={isLandscape ? "flex-row gap-3" : "gap-3"}>
+          <View className={isShortWindow ? "flex-row gap-3" : "gap-3"}>
             {SIGNATURE_ROLES.map((role) => (
               <SignatureCard
                 key={role}
                 control={control}
                 role={role}
                 isDisabled={finish.isRunning}
-                className={isLandscape && "flex-1"}
+                className={isShortWindow && "flex-1"}
               />
             ))}
           </View>
