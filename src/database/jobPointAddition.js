@@ -2,16 +2,15 @@ import { beginJobEdit, refreshJobStatus } from "./jobLifeCycle";
 import { createPointCopy, insertJobPoints, listBuildingPointCopies } from "./jobPointCopies";
 import { refreshJobPointOrder } from "./jobSync";
 import { saveNote } from "./notes";
-import { addNode, addPoint } from "./structureEdits";
+import { addDrafts } from "./structureEdits";
 
 async function addBuildingPoint(connection, buildingId, { locationPath, roomName, ...point }) {
   const parentId = locationPath.at(-1)?.id ?? null;
-  const nodeId = roomName
-    ? await addNode(connection, { buildingId, parentId, kind: "room", name: roomName })
-    : parentId;
-  const pointId = await addPoint(connection, { ...point, buildingId, nodeId });
+  const pointDraft = { ...point, kind: "point" };
+  const draft = roomName ? { kind: "room", name: roomName, children: [pointDraft] } : pointDraft;
+  const [itemId] = await addDrafts(connection, { buildingId, parentId }, [draft]);
   const pointCopies = await listBuildingPointCopies(connection, buildingId);
-  return pointCopies.find((pointCopy) => pointCopy.pointId === pointId);
+  return pointCopies.find((pointCopy) => [pointCopy.pointId, pointCopy.locationPath.at(-1)?.id].includes(itemId));
 }
 
 function createAdHocPoint(connection, { locationPath, roomName, ...point }) {

@@ -82,7 +82,7 @@ export async function showIrregularTree(app, captureState) {
   await captureWithText(app, captureState, app.t("home:nextSignature"), "home-signing");
 
   await app.openScreen("JobOverview", { jobId });
-  await captureWithText(app, captureState, app.t("jobs:overview.filters.all"), "overview-quick");
+  await captureWithText(app, captureState, app.t("jobs:menu.attachCustomer"), "overview-quick");
 }
 
 export async function showFinishedJob(app, captureState) {

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { Button } from "../../../components/Button";
 import { FieldError } from "../../../components/forms/FieldFrame";
@@ -9,9 +10,29 @@ import { countItemsByKind } from "../../../domain/structureTree";
 import { useLocalizer } from "../../../locales/useLocalizer";
 import { useDatabaseQuery } from "../../../state/useDatabaseQuery";
 import { NewJobFields } from "./NewJobFields";
-import { NoPointsState } from "./NoPointsState";
 import { SelectionTree } from "./SelectionTree";
 import { useNewJobForm } from "./useNewJobForm";
+
+function NewJobAction({ form, pointCount }) {
+  const { t } = useLocalizer();
+  const navigation = useNavigation();
+  const { buildingId } = form;
+
+  if (buildingId && form.rowsQuery.isSuccess && pointCount === 0) {
+    return (
+      <Button
+        label={t("jobs:newJob.noPoints.action")}
+        onPress={() => navigation.navigate("Building", { buildingId })}
+      />
+    );
+  }
+  return (
+    <>
+      {form.hasSelectionError && <FieldError message={t("jobs:newJob.pointsRequired")} />}
+      <Button label={t("jobs:newJob.create")} isBusy={form.isCreating} onPress={form.createJob} />
+    </>
+  );
+}
 
 function NewJobForm({ defaultValues }) {
   const { t } = useLocalizer();
@@ -29,11 +50,14 @@ function NewJobForm({ defaultValues }) {
       {pointCount > 0 && <SectionHeader title={t("jobs:newJob.points")} action={selectionAction} />}
     </View>
   );
-  const footer = (
-    <>
-      {form.hasSelectionError && <FieldError message={t("jobs:newJob.pointsRequired")} />}
-      <Button label={t("jobs:newJob.create")} isBusy={form.isCreating} onPress={form.createJob} />
-    </>
+  const emptyTextKey = form.buildingId ? "jobs:newJob.noPoints" : "jobs:newJob.noBuilding";
+  const renderEmptyState = () => (
+    <EmptyState
+      className="py-0"
+      illustration="buildings"
+      title={t(`${emptyTextKey}.title`)}
+      message={t(`${emptyTextKey}.message`)}
+    />
   );
 
   return (
@@ -42,16 +66,14 @@ function NewJobForm({ defaultValues }) {
       subtitle={
         pointCount > 0 ? t("jobs:newJob.selection", { selectedCount, count: pointCount }) : t("jobs:newJob.subtitle")
       }
-      footer={footer}
+      footer={<NewJobAction form={form} pointCount={pointCount} />}
     >
       <SelectionTree
         rows={form.rows}
         selectedPoints={form.selectedPoints}
         onToggleBranch={form.toggleSelection}
         ListHeaderComponent={header}
-        ListEmptyComponent={
-          <QueryView query={form.rowsQuery}>{() => <NoPointsState buildingId={form.buildingId} />}</QueryView>
-        }
+        ListEmptyComponent={<QueryView query={form.rowsQuery}>{renderEmptyState}</QueryView>}
       />
     </StackScreen>
   );

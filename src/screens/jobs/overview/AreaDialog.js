@@ -3,7 +3,6 @@ import { Dialog } from "../../../components/dialogs/Dialog";
 import { isJobFinished } from "../../../domain/jobStatus";
 import { formatLocationPath, joinParts } from "../../../domain/text";
 import { useLocalizer } from "../../../locales/useLocalizer";
-import { getProgressValues } from "../describeJob";
 import { AreaActions } from "./AreaActions";
 import { AreaPointList } from "./AreaPointList";
 
@@ -18,7 +17,7 @@ export function AreaDialog({ job, area, onClose }) {
   return (
     <Dialog
       title={area.name}
-      message={joinParts([levelText, t("jobs:pointProgress", getProgressValues(area.outcomeCounts))])}
+      message={joinParts([levelText, t("common:pointCount", { count: area.jobPoints.length })])}
       hasList={isVirtualized}
       footer={<CancelButton label={t("common:actions.close")} onPress={onClose} />}
       onDismiss={onClose}

@@ -9,13 +9,14 @@ const TILE_PADDING_PT = 10;
 const NAME_CHARACTER_WIDTH_PT = 8;
 const STATE_CHARACTER_WIDTH_PT = 6.3;
 
-/** Returns how many tiles fit in a row without wrapping a name of `areas` or a state of `stateLength`. */
+/** Spreads `areas` evenly over the fewest rows in which no name and no state text of `stateLength` wraps. */
 function getColumnCount(areas, { contentWidth, fontScale, stateLength }) {
   const maxNameLength = areas.reduce((length, area) => Math.max(length, area.name.length), 0);
   const textWidth = Math.max(maxNameLength * NAME_CHARACTER_WIDTH_PT, stateLength * STATE_CHARACTER_WIDTH_PT);
   const tileWidth = Math.min(MAX_TILE_WIDTH_PT, textWidth * fontScale + TILE_PADDING_PT);
   const fittingCount = Math.floor((contentWidth + TILE_GAP_PT) / (tileWidth + TILE_GAP_PT));
-  return Math.max(1, Math.min(areas.length, fittingCount));
+  const rowCount = Math.ceil(areas.length / Math.max(1, fittingCount));
+  return rowCount === 0 ? 1 : Math.ceil(areas.length / rowCount);
 }
 
 function createLevelRows(level, outcomeFilter, layout) {

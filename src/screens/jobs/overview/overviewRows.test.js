@@ -45,7 +45,7 @@ test.each([
   ["Flat", 1.3, 3],
   ["Consulting room", 1, 2],
 ])("names like %s at font scale %d give %d columns", (name, fontScale, expectedCount) => {
-  const jobPoints = [1, 2, 3, 4, 5, 6].map((number) => createJobPoint([createNode("unit", `${name} ${number}`)]));
+  const jobPoints = [1, 2, 3, 4, 5, 6, 7, 8].map((number) => createJobPoint([createNode("unit", `${name} ${number}`)]));
 
   expect(createRows(jobPoints, "all", { ...PHONE_LAYOUT, fontScale })[1].columnCount).toBe(expectedCount);
 });
