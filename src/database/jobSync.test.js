@@ -4,7 +4,7 @@ import { createJobFixtures } from "../../test/support/jobFixtures";
 import { saveBuilding } from "./buildings";
 import { getJobPoint, listJobPoints } from "./jobPoints";
 import { skipJobPoints } from "./jobPointSkipping";
-import { getJob } from "./jobs";
+import { getJob, startJobRevision } from "./jobs";
 import { saveNote } from "./notes";
 import { listSignatures } from "./signatures";
 import { deleteItem } from "./structureDeletion";
@@ -90,6 +90,15 @@ test("the job follows the building to another customer", async () => {
   await fixtures.write(saveBuilding, { id: job.buildingId, customerId, name: "Lindenallee 14" });
 
   expect((await fixtures.read(getJob, job.jobId)).customerName).toBe("Elbe Immobilien");
+});
+
+test("a reopened job's skipped point takes an edit made while the job was finished", async () => {
+  job = await fixtures.createFinishedJob({ lockedUnits: ["Flat 1"] });
+  await fixtures.write(updatePoint, getPoint(0), POINT_EDIT);
+
+  await fixtures.write(startJobRevision, job.jobId);
+
+  expect(await fixtures.read(getJobPoint, job.jobPoints[0].id)).toMatchObject(POINT_EDIT);
 });
 
 test("an edit of the building leaves a job's signatures in place", async () => {

@@ -4,8 +4,9 @@ import { countOutcomes } from "../domain/outcomes";
 import { groupItems } from "../utils/collections";
 import { purgeArchivedRecords } from "./archivedRecords";
 import { getTimestamp } from "./getTimestamp";
-import { beginJobEdit, getJobRow } from "./jobLifeCycle";
+import { beginJobEdit, getJobRow, reopenJob } from "./jobLifeCycle";
 import { refreshJobSearchText } from "./jobSearchText";
+import { syncOpenJobs } from "./jobSync";
 
 async function getLabelsByJobId(connection, jobIds) {
   const rows = await connection.getAll(
@@ -50,6 +51,13 @@ export async function addJobSummaries(connection, jobRows) {
 export async function getJob(connection, jobId) {
   const [job] = await addJobSummaries(connection, [await getJobRow(connection, jobId)]);
   return job;
+}
+
+/** Reopens a finished job and applies the edits to its building that it did not follow while it was finished. */
+export async function startJobRevision(connection, jobId) {
+  await reopenJob(connection, jobId);
+  const { buildingId } = await getJobRow(connection, jobId);
+  await syncOpenJobs(connection, buildingId);
 }
 
 /** Deletes the job with its data, its files, and the archived records that only it referred to. */

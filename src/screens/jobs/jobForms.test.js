@@ -140,6 +140,15 @@ describe("new job", () => {
     expect(screen.getByText("Select at least one measuring point.")).toBeVisible();
   });
 
+  test("offers to plan a building without points", async () => {
+    const buildingId = await fixtures.write(createSampleBuilding, { points: [] });
+    await renderApp(fixtures);
+
+    await openScreen("NewJob", { buildingId });
+
+    expect(await screen.findByRole("button", { name: "Plan building" })).toBeVisible();
+  });
+
   test("asks for a missing building", async () => {
     await openNewJob({ hasBuilding: false });
 

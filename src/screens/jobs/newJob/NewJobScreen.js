@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { Button } from "../../../components/Button";
+import { EmptyState } from "../../../components/EmptyState";
 import { FieldError } from "../../../components/forms/FieldFrame";
 import { QueryScreen, StackScreen } from "../../../components/layout/StackScreen";
 import { QueryView } from "../../../components/QueryView";
