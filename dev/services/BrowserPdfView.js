@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 import { View } from "react-native";
 
-const RENDER_SCALE = 2;
+const OVERSAMPLING_FACTOR = 2;
 
 let pdfJsPromise;
 
@@ -23,7 +23,8 @@ async function renderPages(uri, container, signal) {
   const pdf = await pdfJs.getDocument(uri).promise;
   for (let pageNumber = 1; pageNumber <= pdf.numPages && !signal.aborted; pageNumber++) {
     const page = await pdf.getPage(pageNumber);
-    const viewport = page.getViewport({ scale: RENDER_SCALE });
+    const widthPx = container.clientWidth * Math.max(OVERSAMPLING_FACTOR, window.devicePixelRatio);
+    const viewport = page.getViewport({ scale: widthPx / page.getViewport({ scale: 1 }).width });
     const canvas = Object.assign(document.createElement("canvas"), { width: viewport.width, height: viewport.height });
     canvas.style.cssText = "display: block; width: 100%; margin-bottom: 12px";
     await page.render({ canvasContext: canvas.getContext("2d"), viewport }).promise;

@@ -11,7 +11,7 @@ export function FigureRow({ figures, isValueFirst = false }) {
           key={label}
           accessible
           className={mergeClasses(
-            "flex-1 items-center px-0.5",
+            "flex-1 items-center",
             isValueFirst && "flex-col-reverse justify-end",
             index > 0 && "border-l border-primary/10",
           )}

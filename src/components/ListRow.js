@@ -4,10 +4,13 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
-/** A title and subtitle between two optional elements. With `onPress` it is a button, by default with a chevron. */
-export function ListRow({ leading, title, subtitle, trailing, maxLineCount = 2, className, ...containerProps }) {
+/**
+ * A title and subtitle between the optional elements `leading` and `trailing`. A `badge` stands beside the texts, or
+ * below them where both do not fit. With `onPress` the row is a button, by default with a chevron.
+ */
+export function ListRow({ leading, title, subtitle, badge, trailing, maxLineCount = 2, className, ...containerProps }) {
   const Container = containerProps.onPress ? Touchable : View;
-  const hasChevron = Container === Touchable && trailing === undefined;
+  const hasChevron = Container === Touchable && trailing === undefined && !badge;
 
   return (
     <Container
@@ -15,15 +18,20 @@ export function ListRow({ leading, title, subtitle, trailing, maxLineCount = 2, 
       {...containerProps}
     >
       {leading}
-      <View className="flex-1">
-        <AppText variant="row" numberOfLines={maxLineCount}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" numberOfLines={maxLineCount}>
-            {subtitle}
+      <View
+        className={mergeClasses("flex-1", badge && "flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1")}
+      >
+        <View className="max-w-full">
+          <AppText variant="row" numberOfLines={maxLineCount}>
+            {title}
           </AppText>
-        ) : null}
+          {subtitle ? (
+            <AppText variant="caption" numberOfLines={maxLineCount}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {badge}
       </View>
       {hasChevron ? <Icon name="chevron-forward" size={18} tone="neutralMark" /> : trailing}
     </Container>

@@ -38,7 +38,7 @@ export function ScreenFrame({ header, footer, reservedHeight = 0, children }) {
   const coveredHeight = footer ? footerHeight : reservedHeight + bottomMargin;
 
   return (
-    <View className="flex-1 bg-background">
+    <View className="flex-1 overflow-hidden bg-background">
       <BackgroundWash />
       <View className="flex-1" style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
         <View className={COLUMN_CLASSES}>{header}</View>
