@@ -6,8 +6,8 @@ import { QUANTITY_STYLES } from "../../theme/tokens";
 import { describePointCount, formatRecentDate } from "./describeJob";
 import { JobBadge } from "./JobBadge";
 
-/** A list row for a job with its summary. `rowProps` override those of the ListRow. */
-export function JobRow({ job, ...rowProps }) {
+/** A list row for a job with its summary. */
+export function JobRow({ job, onPress }) {
   const localizer = useLocalizer();
   const detail =
     job.mode === "quick" ? (job.location ?? job.customerName) : describePointCount(job.outcomeCounts, localizer);
@@ -17,8 +17,8 @@ export function JobRow({ job, ...rowProps }) {
       leading={<IconTile icon="clipboard" {...QUANTITY_STYLES[job.quantity]} />}
       title={job.title}
       subtitle={joinParts([detail, formatRecentDate(job.finishedAt ?? job.updatedAt, localizer)])}
-      trailing={<JobBadge job={job} />}
-      {...rowProps}
+      badge={<JobBadge job={job} />}
+      onPress={onPress}
     />
   );
 }

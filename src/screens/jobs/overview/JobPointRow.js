@@ -15,7 +15,7 @@ export function JobPointRow({ jobPoint, onPress }) {
       leading={<IconTile size={36} {...QUANTITY_STYLES[jobPoint.quantity]} />}
       title={jobPoint.name}
       subtitle={joinParts([formatLocationPath(roomPath), jobPoint.skipReason])}
-      trailing={<OutcomeBadge outcome={getOutcome(jobPoint)} />}
+      badge={<OutcomeBadge outcome={getOutcome(jobPoint)} />}
       onPress={onPress}
     />
   );
