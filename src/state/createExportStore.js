@@ -2,7 +2,7 @@ import { exportJobs } from "../reports/export/exportJobs";
 import { assertSharingAvailable } from "./assertSharingAvailable";
 import { createTaskStore } from "./createTaskStore";
 
-/** A task store with `completedExport`, the result of `exportJobs`, which can be shared until it is dismissed. */
+/** A task store with `completedExport`, a request with its ZIP, which can be shared until it is dismissed. */
 export function createExportStore({ services, database }) {
   const store = createTaskStore("export");
 
@@ -11,12 +11,13 @@ export function createExportStore({ services, database }) {
     dismissExport: () => store.setState({ completedExport: null }),
     shareExport: () => services.sharingService.shareFile(store.getState().completedExport.zipPath, "application/zip"),
 
-    runExport: (jobIds, title, localizer) =>
-      store.getState().runTask({ done: 0, total: jobIds.length }, async (taskOptions) => {
+    /** `request` is `{ jobIds, title, customerId? }`. */
+    runExport: (request, localizer) =>
+      store.getState().runTask({ done: 0, total: request.jobIds.length }, async (taskOptions) => {
         store.setState({ completedExport: null });
         await assertSharingAvailable(services.sharingService, "archive:errors.sharingUnavailable");
-        const completedExport = await exportJobs({ services, database }, { jobIds, title, ...taskOptions }, localizer);
-        store.setState({ completedExport });
+        const result = await exportJobs({ services, database }, { ...request, ...taskOptions }, localizer);
+        store.setState({ completedExport: { ...request, ...result } });
       }),
   });
   return store;

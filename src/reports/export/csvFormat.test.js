@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { parseCsv } from "../../../test/support/readZip";
 import { createLocalizer } from "../../locales/localizer";
 import { formatCsvHeader, formatCsvRows, getCsvDialect } from "./csvFormat";

@@ -1,7 +1,7 @@
 import { formatISO } from "date-fns/formatISO";
 import { createExportRun, updateExportRun } from "../../database/exportRuns";
 import { sanitizeFileName, TEMPORARY_DIRECTORY } from "../../domain/filePaths";
-import { CancellationError } from "../../utils/cancellation";
+import { CancellationError, yieldToEventLoop } from "../../utils/cancellation";
 import { planExport } from "./planExport";
 import { writeExportFiles } from "./writeExportFiles";
 
@@ -15,7 +15,7 @@ function getZipPath(title) {
 
 /**
  * Writes a ZIP, named after `title`, of the finished jobs' PDFs and one CSV, records the ExportRun and returns
- * `{ zipPath, byteCount, jobCount }`. `onProgress` receives `{ done, total }`. If it rejects, no file is left.
+ * `{ zipPath, byteCount }`. `onProgress` receives `{ done, total }`. If it rejects, no file is left.
  */
 export async function exportJobs(context, { jobIds, title, signal, onProgress }, localizer) {
   const {
@@ -32,6 +32,7 @@ export async function exportJobs(context, { jobIds, title, signal, onProgress },
   async function onJobExported(done) {
     await updateRun({ done });
     onProgress({ done, total: reports.length });
+    await yieldToEventLoop();
   }
 
   try {
@@ -44,5 +45,5 @@ export async function exportJobs(context, { jobIds, title, signal, onProgress },
     await updateRun({ status: error instanceof CancellationError ? "cancelled" : "failed" }).catch(() => {});
     throw error;
   }
-  return { zipPath, byteCount: await fileStorage.getSize(zipPath), jobCount: reports.length };
+  return { zipPath, byteCount: await fileStorage.getSize(zipPath) };
 }

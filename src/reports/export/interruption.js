@@ -1,8 +1,21 @@
 import { CancellationError, throwIfCancelled, yieldToEventLoop } from "../../utils/cancellation";
 
-export async function yieldUnlessCancelled(signal) {
-  await yieldToEventLoop();
-  throwIfCancelled(signal);
+const TIME_SLICE_MS = 30;
+
+/**
+ * Returns `yieldIfDue()` for a long loop to await between short steps. It throws once `signal` has aborted, and lets
+ * touch events run once per time slice. Yielding after every step would cost up to a frame each on a phone.
+ */
+export function createTimeSlicer(signal) {
+  let sliceStartMs = performance.now();
+
+  return async function yieldIfDue() {
+    if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
+      await yieldToEventLoop();
+      sliceStartMs = performance.now();
+    }
+    throwIfCancelled(signal);
+  };
 }
 
 /** Settles like `promise`, or rejects as soon as `signal` aborts. It is for work that cannot be interrupted. */

@@ -4,10 +4,10 @@ import { UserFacingError } from "../../domain/UserFacingError";
 import { splitIntoChunks } from "../../utils/collections";
 import { getReportFileName } from "../reportFileName";
 import { createNameRegistry } from "./entryNames";
-import { yieldUnlessCancelled } from "./interruption";
+import { createTimeSlicer } from "./interruption";
 import { assertWithinZipLimits } from "./zipLimits";
 
-const JOBS_PER_YIELD = 50;
+const JOBS_PER_QUERY = 100;
 
 const MISSING_PDF_BYTE_COUNT = 2 * BYTES_PER_MEGABYTE;
 const ZIP_HEADER_BYTE_COUNT = 1200;
@@ -30,19 +30,20 @@ async function estimateByteCounts(fileStorage, { pdfPath, pointCount }) {
 export async function planExport({ services: { fileStorage }, database }, jobIds, signal) {
   // The CSV is one more entry.
   assertWithinZipLimits({ entryCount: jobIds.length + 1 });
+  const yieldIfDue = createTimeSlicer(signal);
   const reserveName = createNameRegistry();
   const reports = [];
   let zipByteCount = 0;
   let otherByteCount = RESERVED_BYTE_COUNT;
 
-  for (const jobIdChunk of splitIntoChunks(jobIds, JOBS_PER_YIELD)) {
-    await yieldUnlessCancelled(signal);
+  for (const jobIdChunk of splitIntoChunks(jobIds, JOBS_PER_QUERY)) {
     for (const job of await database.read((connection) => listExportJobs(connection, jobIdChunk))) {
       const { entryByteCount, newFileByteCount } = await estimateByteCounts(fileStorage, job);
       zipByteCount += entryByteCount;
       otherByteCount += newFileByteCount;
       assertWithinZipLimits({ byteCount: zipByteCount });
       reports.push({ jobId: job.id, fileName: reserveName(getReportFileName(job), "pdf"), finishedAt: job.finishedAt });
+      await yieldIfDue();
     }
   }
   if (reports.length < jobIds.length) {

@@ -1,14 +1,11 @@
 import { listExportJobs } from "../../database/archive";
 import { getReportData } from "../../database/reportData";
-import { splitIntoChunks } from "../../utils/collections";
 import { ensureReportFile } from "../finishJob";
 import { formatCsvHeader, formatCsvRows, getCsvDialect } from "./csvFormat";
 import { buildCsvRows } from "./csvRows";
-import { raceWithCancellation, yieldUnlessCancelled } from "./interruption";
+import { createTimeSlicer, raceWithCancellation } from "./interruption";
 import { createJobChangedError } from "./planExport";
 import { writeZip } from "./writeZip";
-
-const POINTS_PER_YIELD = 10;
 
 /** The app stays usable during an export, so a job can be reopened or deleted before its turn. */
 async function getUnchangedReportData(connection, { jobId, finishedAt }) {
@@ -28,12 +25,11 @@ async function openCsvWriter({ services, database }, { csvPath, signal }, locali
   async function writeJobRows(report) {
     const reading = database.read((connection) => getUnchangedReportData(connection, report));
     const { job, points } = await raceWithCancellation(reading, signal);
-    for (const pointChunk of splitIntoChunks(points, POINTS_PER_YIELD)) {
-      const rows = pointChunk
-        .flatMap((point) => buildCsvRows(job, point, localizer))
-        .map((row) => ({ ...row, fileName: report.fileName }));
+    const yieldIfDue = createTimeSlicer(signal);
+    for (const point of points) {
+      const rows = buildCsvRows(job, point, localizer).map((row) => ({ ...row, fileName: report.fileName }));
       await writeText(formatCsvRows(rows, dialect));
-      await yieldUnlessCancelled(signal);
+      await yieldIfDue();
     }
   }
 

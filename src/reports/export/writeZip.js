@@ -1,15 +1,11 @@
 import "./installBuffer";
 import JSZip from "jszip";
 import { Readable } from "readable-stream";
-import { splitIntoChunks } from "../../utils/collections";
-import { yieldUnlessCancelled } from "./interruption";
+import { createTimeSlicer } from "./interruption";
 import { assertWithinZipLimits } from "./zipLimits";
 
-// Each amount takes about 25 ms without a JIT compiler, which is how long a tap on Cancel can have to wait.
-const READ_BYTE_COUNT = 256 * 1024;
-const WRITES_PER_YIELD = 16;
-const ENTRIES_PER_YIELD = 200;
-
+// The CRC-32 of one read takes about 10 ms without a JIT compiler and cannot be interrupted.
+const READ_BYTE_COUNT = 128 * 1024;
 const MS_PER_MINUTE = 60_000;
 
 /** A ZIP stores local time, but jszip writes a date's UTC fields. */
@@ -18,17 +14,15 @@ function convertToZipDate(instant) {
   return new Date(date.getTime() - date.getTimezoneOffset() * MS_PER_MINUTE);
 }
 
-/** jszip needs every entry before it starts, so each gets an empty stream that is filled when its turn comes. */
-async function addEntryStreams(zip, entries, signal) {
+/** jszip needs every entry before it starts, so each gets an empty stream that is filled later. */
+async function addEntryStreams(zip, entries, yieldIfDue) {
   const inputStreams = [];
-  for (const entryChunk of splitIntoChunks(entries, ENTRIES_PER_YIELD)) {
-    for (const { name, modifiedAt } of entryChunk) {
-      // Without objectMode each Uint8Array becomes a Buffer, which jszip copies back byte by byte.
-      const inputStream = new Readable({ objectMode: true, read() {} });
-      zip.file(name, inputStream, { date: convertToZipDate(modifiedAt) });
-      inputStreams.push(inputStream);
-    }
-    await yieldUnlessCancelled(signal);
+  for (const { name, modifiedAt } of entries) {
+    // Without objectMode each Uint8Array becomes a Buffer, which jszip copies back byte by byte.
+    const inputStream = new Readable({ objectMode: true, read() {} });
+    zip.file(name, inputStream, { date: convertToZipDate(modifiedAt) });
+    inputStreams.push(inputStream);
+    await yieldIfDue();
   }
   return inputStreams;
 }
@@ -37,13 +31,13 @@ function waitForEnd(stream) {
   return new Promise((resolve, reject) => stream.on("end", resolve).on("error", reject));
 }
 
-async function pipeFile(fileStorage, path, inputStream, signal) {
+async function pipeFile(fileStorage, path, inputStream, yieldIfDue) {
   const reader = await fileStorage.openReader(path);
   try {
     let bytes = await reader.read(READ_BYTE_COUNT);
     while (bytes.length > 0) {
       inputStream.push(bytes);
-      await yieldUnlessCancelled(signal);
+      await yieldIfDue();
       bytes = await reader.read(READ_BYTE_COUNT);
     }
   } finally {
@@ -57,7 +51,7 @@ async function pipeFile(fileStorage, path, inputStream, signal) {
  * Starts generating `zip`. `streamFiles` stays off, so jszip holds one entry until it knows the CRC-32: streaming
  * readers such as Java's ZipInputStream refuse a stored entry whose header has no size.
  */
-function startOutput(zip, writer, signal) {
+function startOutput(zip, writer, yieldIfDue) {
   const outputStream = zip.generateInternalStream({ type: "uint8array", compression: "STORE" });
   const outputEnd = waitForEnd(outputStream);
   const pendingWrites = [];
@@ -65,13 +59,11 @@ function startOutput(zip, writer, signal) {
   outputStream.on("data", (bytes) => pendingWrites.push(bytes)).resume();
 
   async function flushOutput() {
-    for (const writeBatch of splitIntoChunks(pendingWrites.splice(0), WRITES_PER_YIELD)) {
-      for (const bytes of writeBatch) {
-        byteCount += bytes.length;
-        assertWithinZipLimits({ byteCount });
-        await writer.write(bytes);
-      }
-      await yieldUnlessCancelled(signal);
+    for (const bytes of pendingWrites.splice(0)) {
+      byteCount += bytes.length;
+      assertWithinZipLimits({ byteCount });
+      await writer.write(bytes);
+      await yieldIfDue();
     }
   }
 
@@ -83,13 +75,14 @@ function startOutput(zip, writer, signal) {
  * prepareFile, onWritten? }`: `name` is unique, and `prepareFile()` resolves to the path of its content.
  */
 export async function writeZip(fileStorage, zipPath, entries, signal) {
+  const yieldIfDue = createTimeSlicer(signal);
   const zip = new JSZip();
-  const inputStreams = await addEntryStreams(zip, entries, signal);
+  const inputStreams = await addEntryStreams(zip, entries, yieldIfDue);
   const writer = await fileStorage.openWriter(zipPath);
   try {
-    const { flushOutput, outputEnd } = startOutput(zip, writer, signal);
+    const { flushOutput, outputEnd } = startOutput(zip, writer, yieldIfDue);
     for (const [index, entry] of entries.entries()) {
-      await pipeFile(fileStorage, await entry.prepareFile(), inputStreams[index], signal);
+      await pipeFile(fileStorage, await entry.prepareFile(), inputStreams[index], yieldIfDue);
       await flushOutput();
       await entry.onWritten?.();
     }

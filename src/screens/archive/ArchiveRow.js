@@ -15,14 +15,15 @@ function describeReport(job, localizer) {
 
 export function ArchiveRow({ job, isSelected, onToggle, onPress }) {
   const localizer = useLocalizer();
-  const { title, reportNumber } = job;
+  // The signed title is the one that the search, the PDF and the file name use, also after a building is renamed.
+  const { title } = job.signedHeader;
 
   return (
     <View className="flex-row">
       <Touchable
         role="checkbox"
         aria-checked={isSelected}
-        aria-label={localizer.t("archive:selection.select", { title, reportNumber })}
+        aria-label={localizer.t("archive:selection.select", { title, reportNumber: job.reportNumber })}
         className="w-[52px] items-center justify-center"
         onPress={onToggle}
       >

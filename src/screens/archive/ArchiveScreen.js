@@ -17,10 +17,10 @@ import { useJobSelection } from "./useJobSelection";
 
 const NO_FILTERS = { query: "", customer: null, building: null, dateRange: null };
 
-/** A new selection takes the place of a completed export, but not of a running one. */
+/** A new selection replaces a completed export, but not a running one. */
 function useFooter(selection) {
   const { t } = useLocalizer();
-  const { exportJobs, isPanelVisible, isRunning } = useExport(
+  const { exportJobs, isRunning, completedExport } = useExport(
     () => ({ jobIds: selection.jobIds, title: t("archive:export.fileTitle") }),
     { onExported: selection.deselectAll },
   );
@@ -28,7 +28,7 @@ function useFooter(selection) {
   if (selection.isActive && !isRunning) {
     return <SelectionPanel selection={selection} onExport={exportJobs} />;
   }
-  return isPanelVisible ? <ExportPanel /> : null;
+  return isRunning || completedExport ? <ExportPanel /> : null;
 }
 
 export function ArchiveScreen() {

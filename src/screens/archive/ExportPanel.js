@@ -6,8 +6,7 @@ import { ProgressPanel } from "../../components/ProgressPanel";
 import { BYTES_PER_MEGABYTE } from "../../domain/storageSpace";
 import { joinParts } from "../../domain/text";
 import { useLocalizer } from "../../locales/useLocalizer";
-import { useAction } from "../../state/useAction";
-import { useExportStore } from "./useExport";
+import { useExportStore, useShareExport } from "./useExport";
 
 const MIN_SHOWN_MEGABYTES = 0.1;
 
@@ -32,12 +31,12 @@ function ExportProgress({ done, total }) {
   );
 }
 
-function CompletedExport({ jobCount, byteCount }) {
+function CompletedExport({ jobIds, title, customerId, byteCount }) {
   const localizer = useLocalizer();
   const { t } = localizer;
   const dismissExport = useExportStore((state) => state.dismissExport);
-  const shareExport = useExportStore((state) => state.shareExport);
-  const shareAction = useAction(shareExport, { errorKey: "common:errors.actionFailed" });
+  const shareExport = useShareExport();
+  const reportCount = t("archive:reportCount", { count: jobIds.length });
 
   return (
     <View className="gap-3">
@@ -45,11 +44,11 @@ function CompletedExport({ jobCount, byteCount }) {
         className="min-h-12 p-0"
         leading={<IconTile icon="checkmark-circle" tone="pass" />}
         title={t("archive:export.ready")}
-        subtitle={joinParts([t("archive:reportCount", { count: jobCount }), formatByteCount(byteCount, localizer)])}
+        subtitle={joinParts([customerId && title, reportCount, formatByteCount(byteCount, localizer)])}
       />
       <View className="flex-row gap-2.5">
         <Button variant="tinted" className="px-6" label={t("common:actions.done")} onPress={dismissExport} />
-        <Button className="flex-1" icon="share-outline" label={t("archive:export.share")} onPress={shareAction.run} />
+        <Button className="flex-1" icon="share-outline" label={t("archive:export.share")} onPress={shareExport} />
       </View>
     </View>
   );

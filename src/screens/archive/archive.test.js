@@ -52,6 +52,14 @@ describe("the list", () => {
     expect(await screen.findByRole("button", { name: "Share" })).toBeOnTheScreen();
   });
 
+  test("keeps the signed name of a renamed building", async () => {
+    await environment.database.write((connection) => connection.run("UPDATE buildings SET name = 'Renamed'"));
+
+    await enterText("Search reports", "lindenallee");
+
+    expect(listShownJobs()).toStrictEqual(["Lindenallee 14"]);
+  });
+
   test("is narrowed by a search", async () => {
     await enterText("Search reports", "muhlweg");
 
@@ -132,13 +140,24 @@ describe("the export", () => {
   });
 
   test("does not open the share sheet over another screen", async () => {
-    await startExportOfAll();
+    await openArchive(environment);
+    await pressButton("Select all");
+    fireEvent.press(screen.getByRole("button", { name: "Export selected" }));
 
     await openScreen("Settings");
     await waitForExportEnd();
 
     expect(screen.getByRole("alert")).toHaveTextContent("Your export is ready to share in the Archive.");
     expect(environment.services.sharingService.shareFile).not.toHaveBeenCalled();
+  });
+
+  test("of the whole archive is not offered on a customer's screen", async () => {
+    await startExportOfAll();
+    await waitForExportEnd();
+
+    await openScreen("Customer", { customerId });
+
+    expect(screen.getByRole("button", { name: "New building" })).toBeOnTheScreen();
   });
 
   test("says so when sharing is unavailable", async () => {

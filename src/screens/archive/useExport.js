@@ -9,25 +9,26 @@ export function useExportStore(selector) {
   return useStore(useAppContext().stores.exportStore, selector);
 }
 
-/**
- * Returns `exportJobs()`, which exports the `{ jobIds, title }` that `getRequest()` resolves to and opens the share
- * sheet, and `isPanelVisible`, which tells the screen to show the ExportPanel as its footer.
- */
+export function useShareExport() {
+  const shareExport = useExportStore((state) => state.shareExport);
+  return useAction(shareExport, { errorKey: "common:errors.actionFailed" }).run;
+}
+
+/** Returns the export's state and `exportJobs()`, which exports what `getRequest()` resolves to and shares the ZIP. */
 export function useExport(getRequest, { onExported } = {}) {
   const localizer = useLocalizer();
   const navigation = useNavigation();
-  const { exportStore } = useAppContext().stores;
   const showSuccess = useMessageStore((state) => state.showSuccess);
+  const runExport = useExportStore((state) => state.runExport);
   const isRunning = useExportStore((state) => state.progress !== null);
-  const isCompleted = useExportStore((state) => state.completedExport !== null);
+  const completedExport = useExportStore((state) => state.completedExport);
+  const shareExport = useShareExport();
 
   async function exportAndShare() {
-    const { jobIds, title } = await getRequest();
-    const { progress, runExport, shareExport } = exportStore.getState();
-    if (progress) {
+    if (isRunning) {
       return;
     }
-    await runExport(jobIds, title, localizer);
+    await runExport(await getRequest(), localizer);
     onExported?.();
     // The share sheet must not open over another screen, where it could pause a timed run.
     if (navigation.isFocused()) {
@@ -39,5 +40,5 @@ export function useExport(getRequest, { onExported } = {}) {
   }
 
   const exportAction = useAction(exportAndShare, { errorKey: "archive:errors.failed" });
-  return { exportJobs: exportAction.run, isRunning, isPanelVisible: isRunning || isCompleted };
+  return { exportJobs: exportAction.run, isRunning, completedExport };
 }
