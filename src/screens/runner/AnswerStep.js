@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { getInputMode } from "../../state/runner/runnerSelectors";
-import { InputModeControl } from "./InputModeControl";
-import { LiveReading } from "./LiveReading";
+import { InputModeControl } from "./panel/InputModeControl";
+import { LiveReading } from "./sensor/LiveReading";
 import { ProcedureSummary } from "./ProcedureSummary";
 import { useRunnerActions, useRunnerStore } from "./RunnerContext";
-import { StepButton } from "./StepButton";
+import { StepButton } from "./panel/StepButton";
 import { StepLayout } from "./StepLayout";
-import { StepText } from "./StepText";
-import { useSensorInput } from "./useSensorInput";
+import { StepText } from "./panel/StepText";
+import { useSensorInput } from "./sensor/useSensorInput";
 
 function AnswerButtons() {
   const { t } = useTranslation("runner");

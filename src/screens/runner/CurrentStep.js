@@ -2,11 +2,11 @@ import { useEffect } from "react";
 import { useSensorStore } from "../../state/AppContext";
 import { acceptsSensor, getActiveReading, getInputMode, isSensorRunOpen } from "../../state/runner/runnerSelectors";
 import { AnswerStep } from "./AnswerStep";
-import { ManualCountdownStep } from "./ManualCountdownStep";
-import { ManualValueStep } from "./ManualValueStep";
+import { ManualCountdownStep } from "./manual/ManualCountdownStep";
+import { ManualValueStep } from "./manual/ManualValueStep";
 import { useRunnerStore } from "./RunnerContext";
-import { SensorRunStep } from "./SensorRunStep";
-import { SensorValueStep } from "./SensorValueStep";
+import { SensorRunStep } from "./sensor/SensorRunStep";
+import { SensorValueStep } from "./sensor/SensorValueStep";
 
 const STEP_VIEWS = {
   answer: AnswerStep,

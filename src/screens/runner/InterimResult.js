@@ -6,7 +6,7 @@ import { describeEvaluation } from "../../procedures/describeEvaluation";
 import { canEndAsFailed, hasInterimResult } from "../../state/runner/runnerSelectors";
 import { OUTCOME_STYLES } from "../../theme/tokens";
 import { useRunnerActions, useRunnerStore } from "./RunnerContext";
-import { StepButton } from "./StepButton";
+import { StepButton } from "./panel/StepButton";
 
 export function InterimResult() {
   const localizer = useLocalizer();

@@ -10,11 +10,11 @@ import { ScreenScrollView } from "../../components/layout/ScreenScrollView";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { ParameterFields } from "../procedures/ParameterFields";
 import { createParametersSchema, getParameterFormValues } from "../procedures/parameterForm";
-import { PointActionMenu } from "./PointActionMenu";
+import { PointActionMenu } from "./panel/PointActionMenu";
 import { PointBriefing } from "./PointBriefing";
 import { useRunnerActions, useRunnerStore } from "./RunnerContext";
 import { RunnerHeader } from "./RunnerHeader";
-import { StepButton } from "./StepButton";
+import { StepButton } from "./panel/StepButton";
 
 /** Asks for the parameters of the procedure before its first step. */
 export function ParametersForm() {

@@ -7,7 +7,7 @@ import { useNewRunnerStore } from "../../state/runner/useNewRunnerStore";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 import { ThemeScope, useTheme } from "../../theme/ThemeScope";
 import { RunnerStoreContext } from "./RunnerContext";
-import { RunnerDialogHost } from "./RunnerDialogHost";
+import { RunnerDialogHost } from "./dialogs/RunnerDialogHost";
 import { RunnerView } from "./RunnerView";
 
 // The store keeps itself current, so the samples are not read again after every write.

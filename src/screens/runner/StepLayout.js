@@ -5,11 +5,11 @@ import { FloatingPanel } from "../../components/layout/FloatingPanel";
 import { COLUMN_WIDTH_PT, GUTTER_PT } from "../../theme/tokens";
 import { mergeClasses } from "../../utils/mergeClasses";
 import { InterimResult } from "./InterimResult";
-import { PointActionMenu } from "./PointActionMenu";
-import { PointActionRow } from "./PointActionRow";
+import { PointActionMenu } from "./panel/PointActionMenu";
+import { PointActionRow } from "./panel/PointActionRow";
 import { PointBriefing } from "./PointBriefing";
-import { PreviousStepButton } from "./PreviousStepButton";
-import { StepHeading } from "./StepHeading";
+import { PreviousStepButton } from "./panel/PreviousStepButton";
+import { StepHeading } from "./panel/StepHeading";
 import { useRunnerLayout } from "./useRunnerLayout";
 
 const styles = StyleSheet.create({

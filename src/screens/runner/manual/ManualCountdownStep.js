@@ -1,19 +1,19 @@
 import { use } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { AppText } from "../../components/AppText";
-import { Icon } from "../../components/Icon";
-import { useLocalizer } from "../../locales/useLocalizer";
-import { describeManualReading } from "../../procedures/describeStep";
-import { isRunOpen, listManualReadings } from "../../state/runner/runnerSelectors";
-import { CountdownRing } from "./CountdownRing";
-import { InputModeControl } from "./InputModeControl";
-import { RunnerStoreContext } from "./RunnerContext";
-import { StepButton } from "./StepButton";
-import { StepLayout } from "./StepLayout";
-import { StepText } from "./StepText";
-import { StopButton } from "./StopButton";
-import { useRunnerLayout } from "./useRunnerLayout";
+import { AppText } from "../../../components/AppText";
+import { Icon } from "../../../components/Icon";
+import { useLocalizer } from "../../../locales/useLocalizer";
+import { describeManualReading } from "../../../procedures/describeStep";
+import { isRunOpen, listManualReadings } from "../../../state/runner/runnerSelectors";
+import { CountdownRing } from "../CountdownRing";
+import { InputModeControl } from "../panel/InputModeControl";
+import { RunnerStoreContext } from "../RunnerContext";
+import { StepButton } from "../panel/StepButton";
+import { StepLayout } from "../StepLayout";
+import { StepText } from "../panel/StepText";
+import { StopButton } from "../panel/StopButton";
+import { useRunnerLayout } from "../useRunnerLayout";
 
 function ReadingList({ readings }) {
   const localizer = useLocalizer();

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { HintStrip } from "../../components/HintStrip";
-import { useSensorStore } from "../../state/AppContext";
-import { useRecorderStore } from "./RunnerContext";
+import { HintStrip } from "../../../components/HintStrip";
+import { useSensorStore } from "../../../state/AppContext";
+import { useRecorderStore } from "../RunnerContext";
 
 function BluetoothStrip(stripProps) {
   const navigation = useNavigation();

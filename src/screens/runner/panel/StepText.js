@@ -1,7 +1,7 @@
-import { AppText } from "../../components/AppText";
-import { useLocalizer } from "../../locales/useLocalizer";
-import { mergeClasses } from "../../utils/mergeClasses";
-import { useRunnerStore } from "./RunnerContext";
+import { AppText } from "../../../components/AppText";
+import { useLocalizer } from "../../../locales/useLocalizer";
+import { mergeClasses } from "../../../utils/mergeClasses";
+import { useRunnerStore } from "../RunnerContext";
 
 /** The detailed instruction of the current step, if it has one. */
 export function StepText({ className, ...textProps }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { IconButton } from "../../components/IconButton";
-import { canGoBack } from "../../state/runner/runnerSelectors";
-import { useAction } from "../../state/useAction";
-import { useRunnerActions, useRunnerStore } from "./RunnerContext";
+import { IconButton } from "../../../components/IconButton";
+import { canGoBack } from "../../../state/runner/runnerSelectors";
+import { useAction } from "../../../state/useAction";
+import { useRunnerActions, useRunnerStore } from "../RunnerContext";
 
 export function PreviousStepButton() {
   const { t } = useTranslation("runner");

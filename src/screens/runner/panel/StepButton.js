@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
-import { Button } from "../../components/Button";
-import { useAction } from "../../state/useAction";
+import { Button } from "../../../components/Button";
+import { useAction } from "../../../state/useAction";
 
 const DOUBLE_TAP_INTERVAL_MS = 350;
 

@@ -1,8 +1,8 @@
-import { Dialog } from "../../components/dialogs/Dialog";
-import { joinParts } from "../../domain/text";
-import { useLocalizer } from "../../locales/useLocalizer";
+import { Dialog } from "../../../components/dialogs/Dialog";
+import { joinParts } from "../../../domain/text";
+import { useLocalizer } from "../../../locales/useLocalizer";
 import { ActionOption } from "./ActionOption";
-import { useRecorderStore, useRunnerActions } from "./RunnerContext";
+import { useRecorderStore, useRunnerActions } from "../RunnerContext";
 
 const ICONS = { lost: "bluetooth", interrupted: "pause-circle" };
 

@@ -1,8 +1,8 @@
-import { SegmentedControl } from "../../components/SegmentedControl";
-import { describeDeviceChannel } from "../../domain/describeDevice";
-import { useLocalizer } from "../../locales/useLocalizer";
-import { useAction } from "../../state/useAction";
-import { useRunnerActions } from "./RunnerContext";
+import { SegmentedControl } from "../../../components/SegmentedControl";
+import { describeDeviceChannel } from "../../../domain/describeDevice";
+import { useLocalizer } from "../../../locales/useLocalizer";
+import { useAction } from "../../../state/useAction";
+import { useRunnerActions } from "../RunnerContext";
 
 /** The choice among the device channels that match one channel of the step. */
 export function ChannelChoice({ binding: { channel, candidates, deviceChannel } }) {

@@ -1,14 +1,14 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { useLocalizer } from "../../locales/useLocalizer";
-import { isSensorRunOpen } from "../../state/runner/runnerSelectors";
-import { RecordingChart } from "../result/RecordingChart";
-import { StatisticsRow } from "../result/StatisticsRow";
+import { useLocalizer } from "../../../locales/useLocalizer";
+import { isSensorRunOpen } from "../../../state/runner/runnerSelectors";
+import { RecordingChart } from "../../result/RecordingChart";
+import { StatisticsRow } from "../../result/StatisticsRow";
 import { LiveReading } from "./LiveReading";
-import { useRecorderStore, useRunnerStore } from "./RunnerContext";
+import { useRecorderStore, useRunnerStore } from "../RunnerContext";
 import { useLiveValue } from "./useLiveValue";
-import { useRunnerLayout } from "./useRunnerLayout";
-import { ValueTab } from "./ValueTab";
+import { useRunnerLayout } from "../useRunnerLayout";
+import { ValueTab } from "../ValueTab";
 
 function ChannelTab({ binding, ...tabProps }) {
   const { localizeText } = useLocalizer();

@@ -1,18 +1,18 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useSensorStore } from "../../state/AppContext";
-import { hasFreshReadings } from "../../state/runner/sensorInput";
+import { useSensorStore } from "../../../state/AppContext";
+import { hasFreshReadings } from "../../../state/runner/sensorInput";
 import { ChannelChoice } from "./ChannelChoice";
-import { CountdownRing } from "./CountdownRing";
-import { InputModeControl } from "./InputModeControl";
+import { CountdownRing } from "../CountdownRing";
+import { InputModeControl } from "../panel/InputModeControl";
 import { LiveReading } from "./LiveReading";
 import { LiveRun } from "./LiveRun";
-import { useRunnerActions, useRunnerStore } from "./RunnerContext";
+import { useRunnerActions, useRunnerStore } from "../RunnerContext";
 import { ConnectionNotice } from "./SensorNotices";
 import { SensorProblem, SensorProblemButton } from "./SensorProblem";
-import { StepButton } from "./StepButton";
-import { StepLayout } from "./StepLayout";
-import { StepText } from "./StepText";
+import { StepButton } from "../panel/StepButton";
+import { StepLayout } from "../StepLayout";
+import { StepText } from "../panel/StepText";
 import { useSensorInput } from "./useSensorInput";
 
 function SensorActionButton({ step, sensorInput }) {

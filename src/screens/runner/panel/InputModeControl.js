@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { SegmentedControl } from "../../components/SegmentedControl";
-import { acceptsSensor, getInputMode, isRunOpen } from "../../state/runner/runnerSelectors";
-import { useRunnerActions, useRunnerStore } from "./RunnerContext";
+import { SegmentedControl } from "../../../components/SegmentedControl";
+import { acceptsSensor, getInputMode, isRunOpen } from "../../../state/runner/runnerSelectors";
+import { useRunnerActions, useRunnerStore } from "../RunnerContext";
 
 const INPUT_MODES = ["sensor", "manual"];
 

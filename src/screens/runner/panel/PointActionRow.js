@@ -1,10 +1,10 @@
 import { use } from "react";
 import { View } from "react-native";
-import { AppText } from "../../components/AppText";
-import { Icon } from "../../components/Icon";
-import { Touchable } from "../../components/Touchable";
-import { mergeClasses } from "../../utils/mergeClasses";
-import { PointActionsContext } from "./RunnerContext";
+import { AppText } from "../../../components/AppText";
+import { Icon } from "../../../components/Icon";
+import { Touchable } from "../../../components/Touchable";
+import { mergeClasses } from "../../../utils/mergeClasses";
+import { PointActionsContext } from "../RunnerContext";
 
 export function PointActionRow() {
   return (

@@ -1,6 +1,6 @@
-import { useLocalizer } from "../../locales/useLocalizer";
-import { convertReading } from "../../recording/sensorSource";
-import { useSensorStore } from "../../state/AppContext";
+import { useLocalizer } from "../../../locales/useLocalizer";
+import { convertReading } from "../../../recording/sensorSource";
+import { useSensorStore } from "../../../state/AppContext";
 
 /** Returns `{ value, valueText, isStale }` of a ChannelBinding. The component re-renders with each of its readings. */
 export function useLiveValue({ channel, deviceChannel, zeroOffset }) {

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { Badge } from "../../components/Badge";
-import { isWithinLimit } from "../../domain/limits";
-import { getLimitBand } from "../../procedures/stepLimits";
-import { FigureBadge, LimitBadge } from "./LimitBadge";
-import { ReadingDisplay } from "./ReadingDisplay";
-import { useRunnerStore } from "./RunnerContext";
+import { Badge } from "../../../components/Badge";
+import { isWithinLimit } from "../../../domain/limits";
+import { getLimitBand } from "../../../procedures/stepLimits";
+import { FigureBadge, LimitBadge } from "../LimitBadge";
+import { ReadingDisplay } from "../ReadingDisplay";
+import { useRunnerStore } from "../RunnerContext";
 import { StabilityBadge } from "./StabilityBadge";
 import { useLiveValue } from "./useLiveValue";
 

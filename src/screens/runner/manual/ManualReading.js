@@ -1,14 +1,14 @@
 import { View } from "react-native";
-import { Badge } from "../../components/Badge";
-import { parseDecimal } from "../../domain/decimals";
-import { getPlausibleRange } from "../../domain/measurands";
-import { useLocalizer } from "../../locales/useLocalizer";
-import { describeManualReading } from "../../procedures/describeStep";
-import { getLimitBand } from "../../procedures/stepLimits";
-import { LimitBadge } from "./LimitBadge";
-import { ReadingDisplay } from "./ReadingDisplay";
-import { useRunnerStore } from "./RunnerContext";
-import { useConditionHaptic } from "./useConditionHaptic";
+import { Badge } from "../../../components/Badge";
+import { parseDecimal } from "../../../domain/decimals";
+import { getPlausibleRange } from "../../../domain/measurands";
+import { useLocalizer } from "../../../locales/useLocalizer";
+import { describeManualReading } from "../../../procedures/describeStep";
+import { getLimitBand } from "../../../procedures/stepLimits";
+import { LimitBadge } from "../LimitBadge";
+import { ReadingDisplay } from "../ReadingDisplay";
+import { useRunnerStore } from "../RunnerContext";
+import { useConditionHaptic } from "../useConditionHaptic";
 
 function hasManualError(state) {
   return state.manualError !== null;

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { OptionCard } from "../../components/OptionCard";
-import { useAction } from "../../state/useAction";
+import { OptionCard } from "../../../components/OptionCard";
+import { useAction } from "../../../state/useAction";
 
 /** An option that runs the asynchronous `onPress`. `textKey` has the translations `title` and `subtitle`. */
 export function ActionOption({ textKey, onPress, ...cardProps }) {

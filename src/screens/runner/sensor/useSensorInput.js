@@ -1,6 +1,6 @@
 import { useShallow } from "zustand/react/shallow";
-import { resolveSensorInput } from "../../state/runner/sensorInput";
-import { useRunnerStore } from "./RunnerContext";
+import { resolveSensorInput } from "../../../state/runner/sensorInput";
+import { useRunnerStore } from "../RunnerContext";
 
 function selectBindingState({ procedure, attempt, recordings, device, deviceChannelIds }) {
   return { procedure, attempt, recordings, device, deviceChannelIds };

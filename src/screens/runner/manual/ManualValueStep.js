@@ -1,18 +1,18 @@
 import { use } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { Keypad } from "../../components/Keypad";
-import { useLocalizer } from "../../locales/useLocalizer";
-import { getActiveReading, isRunOpen, listManualReadings } from "../../state/runner/runnerSelectors";
-import { useAction } from "../../state/useAction";
-import { InputModeControl } from "./InputModeControl";
+import { Keypad } from "../../../components/Keypad";
+import { useLocalizer } from "../../../locales/useLocalizer";
+import { getActiveReading, isRunOpen, listManualReadings } from "../../../state/runner/runnerSelectors";
+import { useAction } from "../../../state/useAction";
+import { InputModeControl } from "../panel/InputModeControl";
 import { ManualReading } from "./ManualReading";
-import { RunnerStoreContext, useRunnerActions } from "./RunnerContext";
-import { StepButton } from "./StepButton";
-import { StepLayout } from "./StepLayout";
-import { StepText } from "./StepText";
-import { useRunnerLayout } from "./useRunnerLayout";
-import { ValueTab } from "./ValueTab";
+import { RunnerStoreContext, useRunnerActions } from "../RunnerContext";
+import { StepButton } from "../panel/StepButton";
+import { StepLayout } from "../StepLayout";
+import { StepText } from "../panel/StepText";
+import { useRunnerLayout } from "../useRunnerLayout";
+import { ValueTab } from "../ValueTab";
 
 function ReadingTabs({ readings, activeIndex, activeText }) {
   const { t, locale, localizeText, formatNumber } = useLocalizer();

@@ -1,8 +1,8 @@
 import { View } from "react-native";
-import { AppText } from "../../components/AppText";
-import { EntranceView } from "../../components/EntranceView";
-import { useLocalizer } from "../../locales/useLocalizer";
-import { useRunnerStore } from "./RunnerContext";
+import { AppText } from "../../../components/AppText";
+import { EntranceView } from "../../../components/EntranceView";
+import { useLocalizer } from "../../../locales/useLocalizer";
+import { useRunnerStore } from "../RunnerContext";
 
 const TEXT_STYLE = { flex: 1 };
 

@@ -1,8 +1,8 @@
 import { use } from "react";
 import { useTranslation } from "react-i18next";
-import { useDialogs } from "../../components/dialogs/useDialogs";
-import { IconButton } from "../../components/IconButton";
-import { PointActionsContext, useRunnerStore } from "./RunnerContext";
+import { useDialogs } from "../../../components/dialogs/useDialogs";
+import { IconButton } from "../../../components/IconButton";
+import { PointActionsContext, useRunnerStore } from "../RunnerContext";
 
 /** The point actions behind one button, for a panel that has no room for their row. */
 export function PointActionMenu() {

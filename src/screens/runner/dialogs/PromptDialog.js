@@ -1,10 +1,10 @@
-import { Dialog } from "../../components/dialogs/Dialog";
-import { useLocalizer } from "../../locales/useLocalizer";
-import { describeStartPressure } from "../../procedures/describeStep";
-import { getStabilisationStepIndex } from "../../procedures/stepFlow";
-import { getInputMode } from "../../state/runner/runnerSelectors";
+import { Dialog } from "../../../components/dialogs/Dialog";
+import { useLocalizer } from "../../../locales/useLocalizer";
+import { describeStartPressure } from "../../../procedures/describeStep";
+import { getStabilisationStepIndex } from "../../../procedures/stepFlow";
+import { getInputMode } from "../../../state/runner/runnerSelectors";
 import { ActionOption } from "./ActionOption";
-import { useRunnerActions, useRunnerStore } from "./RunnerContext";
+import { useRunnerActions, useRunnerStore } from "../RunnerContext";
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 

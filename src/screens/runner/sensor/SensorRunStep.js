@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { CountdownRing } from "./CountdownRing";
+import { CountdownRing } from "../CountdownRing";
 import { LiveRun } from "./LiveRun";
-import { useRecorderStore, useRunnerActions, useRunnerStore } from "./RunnerContext";
+import { useRecorderStore, useRunnerActions, useRunnerStore } from "../RunnerContext";
 import { RunNotices } from "./SensorNotices";
-import { StepButton } from "./StepButton";
-import { StepLayout } from "./StepLayout";
-import { StepText } from "./StepText";
-import { StopButton } from "./StopButton";
+import { StepButton } from "../panel/StepButton";
+import { StepLayout } from "../StepLayout";
+import { StepText } from "../panel/StepText";
+import { StopButton } from "../panel/StopButton";
 import { useSensorInput } from "./useSensorInput";
 
 function RunCountdown() {

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Badge } from "../../components/Badge";
-import { createStabilityDetector } from "../../domain/stability";
-import { convertReading } from "../../recording/sensorSource";
-import { useSensorStore } from "../../state/AppContext";
-import { playHaptic } from "../../utils/haptics";
+import { Badge } from "../../../components/Badge";
+import { createStabilityDetector } from "../../../domain/stability";
+import { convertReading } from "../../../recording/sensorSource";
+import { useSensorStore } from "../../../state/AppContext";
+import { playHaptic } from "../../../utils/haptics";
 
 export function StabilityBadge({ binding: { channel, deviceChannel, zeroOffset } }) {
   const { t } = useTranslation("runner");

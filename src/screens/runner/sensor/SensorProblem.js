@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { AppText } from "../../components/AppText";
-import { IconTile } from "../../components/IconTile";
-import { useLocalizer } from "../../locales/useLocalizer";
-import { getMaxSensorIntervalMs } from "../../procedures/stepLimits";
-import { describeMismatch } from "../../recording/matchChannels";
-import { useSensorStore } from "../../state/AppContext";
-import { canRepeatZeroing } from "../../state/runner/runnerSelectors";
-import { useRunnerActions, useRunnerStore } from "./RunnerContext";
-import { StepButton } from "./StepButton";
-import { useRunnerLayout } from "./useRunnerLayout";
+import { AppText } from "../../../components/AppText";
+import { IconTile } from "../../../components/IconTile";
+import { useLocalizer } from "../../../locales/useLocalizer";
+import { getMaxSensorIntervalMs } from "../../../procedures/stepLimits";
+import { describeMismatch } from "../../../recording/matchChannels";
+import { useSensorStore } from "../../../state/AppContext";
+import { canRepeatZeroing } from "../../../state/runner/runnerSelectors";
+import { useRunnerActions, useRunnerStore } from "../RunnerContext";
+import { StepButton } from "../panel/StepButton";
+import { useRunnerLayout } from "../useRunnerLayout";
 
 const PROBLEM_STYLES = {
   noDevice: { icon: "bluetooth", tone: "accent" },

@@ -1,10 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { View } from "react-native";
-import { ThemeScope } from "../../theme/ThemeScope";
+import { ThemeScope } from "../../../theme/ThemeScope";
 import { InterruptionDialog } from "./InterruptionDialog";
 import { PromptDialog } from "./PromptDialog";
-import { useRunnerStore } from "./RunnerContext";
-import { useConditionHaptic } from "./useConditionHaptic";
+import { useRunnerStore } from "../RunnerContext";
+import { useConditionHaptic } from "../useConditionHaptic";
 
 function isInterrupted({ recorderStatus }) {
   return recorderStatus === "lost" || recorderStatus === "interrupted";
