@@ -38,15 +38,24 @@ export async function showSensorRun(app, captureState) {
   await captureState("runner-low-storage");
 
   await app.pressButton(app.t("runner:prompt.lowStorage.accept.title"));
-  await app.waitForText("0:12");
+  await app.waitForText(/^0:(0\d|1[0-2])$/);
   await captureState("runner-running");
+}
 
+export async function showLostSensor(app, captureState) {
+  await app.loadSampleData("connectedSensor");
+  await openQuickPoint(app, { templateId: "room-humidity" });
+  await pressButtons(app, "runner:step.confirm", "runner:run.start");
+  await app.waitForText(/^0:(1\d|2[0-3])$/);
   await app.controlSensor("simulateDisconnect");
   await app.waitForText(app.t("runner:sensor.reconnecting"));
   await captureState("runner-reconnecting");
 
-  await pressButtons(app, "runner:overview");
+  await pressButtons(app, "common:actions.close");
   await captureState("runner-leave");
+
+  await pressButtons(app, "runner:leave.cancel", "runner:actions.skip");
+  await captureState("runner-skip");
 
   await pressButtons(app, "runner:leave.cancel", "runner:run.stop");
   await captureState("runner-early-stop");
@@ -154,10 +163,19 @@ export async function showPointStart(app, captureState) {
   await captureState("runner-mismatch");
 
   await app.loadSampleData("connectedSensor");
+  await openQuickPoint(app, { templateId: "general-pressure" });
+  await app.pressControl("radio", app.t("runner:inputMode.manual"));
+  await pressButtons(app, "runner:step.confirm");
+  await waitForButton(app, "common:actions.next");
+  await app.pressControl("radio", app.t("runner:inputMode.sensor"));
+  await waitForButton(app, "runner:problem.repeatZeroing");
+  await captureState("runner-not-zeroed");
+
+  await app.loadSampleData("connectedSensor");
   const routeParams = await app.loadSampleData("quickPoint", { ...FLUE_GAS_LOSS, language: app.language });
   await app.openScreen("Runner", routeParams);
   await pressButtons(app, "runner:step.confirm", "runner:step.confirm", "runner:run.start");
-  await app.waitForText("0:20");
+  await app.waitForText(/^0:(1\d|2[0-3])$/);
   await captureState("runner-channels");
 
   // Loading sample data restarts the app.

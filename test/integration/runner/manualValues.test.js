@@ -152,7 +152,8 @@ describe("timed runs", () => {
   });
 });
 
-const TEXTS_BY_MEASURAND = { flue_temperature: "140", oxygen: "6" };
+// The formulas reject values that cannot come from flue gas or fresh air.
+const TEXTS_BY_STEP_OR_CHANNEL = { baseline: "20.9", flueTemperature: "140", oxygen: "6" };
 
 function performNextAction(runner) {
   const state = runner.getState();
@@ -164,7 +165,9 @@ function performNextAction(runner) {
   }
   const reading = getActiveReading(state);
   if (reading) {
-    return runner.submitValue(TEXTS_BY_MEASURAND[reading.channel.measurand] ?? "20");
+    return runner.submitValue(
+      TEXTS_BY_STEP_OR_CHANNEL[state.step.id] ?? TEXTS_BY_STEP_OR_CHANNEL[reading.channel.id] ?? "20",
+    );
   }
   return isRunOpen(state) ? runner.advanceTime(30_000) : runner.runAction("startManualRun");
 }

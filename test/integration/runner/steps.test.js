@@ -13,7 +13,7 @@ describe("parameters", () => {
     ["a missing parameter", { templateId: "gas-tightness" }, true],
     ["planned parameters", TIGHTNESS_TEST, false],
     ["over 36,000 samples", { templateId: "general-flow", parameters: { method: "timed", durationSec: 36_000 } }, true],
-  ])("with %s, asking for them is decided before the first step", async (description, point, isExpectedToAsk) => {
+  ])("needsParameters for a point with %s", async (description, point, isExpectedToAsk) => {
     const runner = await createRunnerDriver(point);
 
     expect(needsParameters(runner.getState())).toBe(isExpectedToAsk);
