@@ -73,7 +73,7 @@ th:last-child, td:last-child { padding-right: 0; }
 .chart-grid figure { display: inline-block; width: 33.3%; margin-top: 6pt; vertical-align: bottom; }
 .side-charts img, .chart-grid img { width: 100%; }
 .photos { display: flex; align-items: flex-end; gap: 6pt; margin-top: 6pt; }
-.photos img { max-width: 100%; max-height: 100pt; border-radius: 4pt; }
+.photos img { max-width: 100%; max-height: 86pt; border-radius: 4pt; }
 .photos figcaption { margin-top: 2pt; font-size: 7pt; }
 
 .signatures { display: flex; gap: 32pt; }
