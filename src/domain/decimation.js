@@ -1,4 +1,4 @@
-// Two points for each bucket are about one for each point of a phone's chart width.
+// With two samples for each bucket, a chart of 320 pt has one sample for each pt of its width.
 const MAX_BUCKET_COUNT = 160;
 
 function mergeBuckets(first, second) {
@@ -7,12 +7,6 @@ function mergeBuckets(first, second) {
     highest: second.highest.value > first.highest.value ? second.highest : first.highest,
     sampleCount: first.sampleCount + second.sampleCount,
   };
-}
-
-function mergeBucketPairs(buckets) {
-  return Array.from({ length: buckets.length / 2 }, (_, index) =>
-    mergeBuckets(buckets[2 * index], buckets[2 * index + 1]),
-  );
 }
 
 function getExtremesInOrder({ lowest, highest }) {
@@ -24,10 +18,19 @@ function getExtremesInOrder({ lowest, highest }) {
  * the last sample and the extremes of each bucket, so a spike of one sample stays visible.
  */
 export function createDecimator() {
-  let buckets = [];
+  const buckets = [];
+  let mergeIndex = 0;
   let bucketCapacity = 1;
   let firstSample = null;
   let lastSample = null;
+
+  /** Merges one pair for each new bucket, from left to right, so the bucket count stays constant. */
+  function mergeNextPair() {
+    const mergedBucket = mergeBuckets(buckets[mergeIndex], buckets[mergeIndex + 1]);
+    buckets.splice(mergeIndex, 2, mergedBucket);
+    bucketCapacity = mergedBucket.sampleCount;
+    mergeIndex = (mergeIndex + 1) % (MAX_BUCKET_COUNT / 2);
+  }
 
   function addSample(sample) {
     firstSample ??= sample;
@@ -38,8 +41,7 @@ export function createDecimator() {
       return;
     }
     if (buckets.length === MAX_BUCKET_COUNT) {
-      buckets = mergeBucketPairs(buckets);
-      bucketCapacity *= 2;
+      mergeNextPair();
     }
     buckets.push(bucket);
   }

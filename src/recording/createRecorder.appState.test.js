@@ -126,6 +126,16 @@ describe("a change of the phone's clock", () => {
   });
 });
 
+test("a blocked JavaScript thread leaves a gap", async () => {
+  const fixture = await startRecording(1000);
+  const getMonotonicMs = performance.now.bind(performance);
+  jest.spyOn(performance, "now").mockImplementation(() => getMonotonicMs() + 8000);
+
+  await advanceTime(1000);
+
+  expect(fixture.getState().series.temperature.gaps).toEqual([{ startMs: 1000, endMs: 10_000 }]);
+});
+
 describe("a killed app", () => {
   test.each([9000, 9999, 10_000, 11_500])("loses at most 3 s of samples at %i ms", async (durationMs) => {
     const fixture = await startRecording(durationMs);

@@ -43,9 +43,17 @@ export async function showPhotos(app, captureState) {
   await captureState("photos-camera-full");
 
   await app.pressButton(app.t("common:actions.done"));
-  await app.pressButton(app.t("photos:photoNumber", { number: 2 }));
+  await app.pressButton(app.t("photos:photoNumber", { number: 1 }));
+  const firstPhoto = app.getControl("img", app.t("photos:viewer.title", { number: 1, photoCount: 10 }));
+  await firstPhoto.hover();
+  await app.page.mouse.down();
+  await app.page.mouse.move(10, 300, { steps: 6 });
+  await app.page.mouse.up();
   await app.waitForText(app.t("photos:viewer.title", { number: 2, photoCount: 10 }));
   await captureState("photos-viewer");
+
+  await app.page.mouse.dblclick(180, 300);
+  await captureState("photos-viewer-enlarged");
 
   await app.pressButton(app.t("photos:delete.action"));
   await app.waitForText(app.t("photos:delete.title"));

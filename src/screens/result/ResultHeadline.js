@@ -55,11 +55,11 @@ export function ResultHeadline({ jobPoint, evaluation }) {
           radius={115}
         />
       </View>
-      <View className="min-h-14 flex-row items-center gap-2">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap-reverse items-center gap-x-2">
+        <View className="min-h-14 grow basis-[136px] justify-center">
           <HeadlineValue evaluation={evaluation} />
         </View>
-        <OutcomeBadge outcome={outcome} isProminent className="max-w-[60%]" />
+        <OutcomeBadge outcome={outcome} isProminent className="my-1" />
       </View>
       {sentences.filter(Boolean).map((sentence) => (
         <AppText key={sentence} variant="strong" className="text-[14.5px]">
