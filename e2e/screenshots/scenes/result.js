@@ -44,8 +44,8 @@ export async function showPhotos(app, captureState) {
 
   await app.pressButton(app.t("common:actions.done"));
   await app.pressButton(app.t("photos:photoNumber", { number: 1 }));
-  const firstPhoto = app.getControl("img", app.t("photos:viewer.title", { number: 1, photoCount: 10 }));
-  await firstPhoto.hover();
+  await app.getControl("img", app.t("photos:viewer.title", { number: 1, photoCount: 10 })).waitFor();
+  await app.page.mouse.move(280, 300);
   await app.page.mouse.down();
   await app.page.mouse.move(10, 300, { steps: 6 });
   await app.page.mouse.up();

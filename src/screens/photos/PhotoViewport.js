@@ -8,6 +8,7 @@ import { scheduleOnRN } from "react-native-worklets";
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 const MIN_SWIPE_DISTANCE_PT = 60;
+const CONTENT_STYLE = { flex: 1, pointerEvents: "none" };
 
 /** Limits a translation so that the enlarged photo still covers a viewport of `length`. */
 function clampTranslation(translation, length, scale) {
@@ -55,7 +56,7 @@ export function PhotoViewport({ uri, label, onSwipe }) {
         className="flex-1 overflow-hidden"
         onLayout={(event) => setSize(event.nativeEvent.layout)}
       >
-        <Animated.View style={[StyleSheet.absoluteFill, transformStyle]}>
+        <Animated.View style={[CONTENT_STYLE, transformStyle]}>
           <Image
             accessible
             accessibilityLabel={label}

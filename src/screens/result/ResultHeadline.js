@@ -56,7 +56,7 @@ export function ResultHeadline({ jobPoint, evaluation }) {
         />
       </View>
       <View className="flex-row flex-wrap-reverse items-center gap-x-2">
-        <View className="min-h-14 grow basis-[136px] justify-center">
+        <View className="min-h-10 grow basis-[136px] justify-center">
           <HeadlineValue evaluation={evaluation} />
         </View>
         <OutcomeBadge outcome={outcome} isProminent className="my-1" />
