@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createSamplePlan } from "../../dev/sampleData/sampleBuildings";
 import { createBuildingFixture } from "../../test/support/structureFixtures";
 import { countPlannedItems } from "../domain/structurePlan";

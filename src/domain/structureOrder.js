@@ -26,8 +26,10 @@ export function getOrderAfterShift(rows, row, offset) {
 /** Returns `{ nodes, points }` with the siblings `orderedIds` in that order. */
 export function applySiblingOrder({ nodes, points }, orderedIds) {
   const indexesById = new Map(orderedIds.map((id, index) => [id, index]));
-  const getSortIndex = (record) => indexesById.get(record.id) ?? record.sortIndex;
-  const sortRecords = (records) => [...records].sort((first, second) => getSortIndex(first) - getSortIndex(second));
+  const sortRecords = (records) =>
+    records
+      .map((record) => (indexesById.has(record.id) ? { ...record, sortIndex: indexesById.get(record.id) } : record))
+      .sort((first, second) => first.sortIndex - second.sortIndex);
   return { nodes: sortRecords(nodes), points: sortRecords(points) };
 }
 

@@ -43,7 +43,7 @@ export async function showCustomerList(app, captureState) {
   await app.pressButton(t("customers:edit"));
   await app.enterText(t("customers:contact.email"), "lange(at)example.com");
   await app.pressButton(t("common:actions.save"));
-  await app.waitForText(t("common:validation.email"));
+  await app.getText(t("common:validation.email")).evaluate((element) => element.scrollIntoView({ block: "center" }));
   await captureState("customers-editor-contacts");
 }
 

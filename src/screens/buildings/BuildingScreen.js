@@ -46,10 +46,10 @@ function BuildingFooter({ building, onAdd, onGenerate }) {
   );
 }
 
-function BuildingPlan({ building, structure }) {
+function BuildingPlan({ building, structure, refetch }) {
   const { t } = useLocalizer();
   const rootRow = getRootRow(building);
-  const tree = useStructureTree(structure);
+  const tree = useStructureTree(structure, refetch);
   const { addItem, openGenerator } = useItemCreation(tree);
   const { shiftItem, changeParent, openMoveMenu } = useItemMoves(tree, rootRow);
   const openItemMenu = useItemMenu(tree, { addItem, changeParent });
@@ -96,7 +96,7 @@ export function BuildingScreen({ route }) {
 
   return (
     <QueryScreen query={query} title={t("buildings:title")}>
-      {(data) => <BuildingPlan {...data} />}
+      {(data) => <BuildingPlan {...data} refetch={query.refetch} />}
     </QueryScreen>
   );
 }

@@ -69,24 +69,35 @@ describe("tree", () => {
 describe("accessibility action Move up", () => {
   beforeEach(() => chooseNodeAction("1st floor", "Duplicate"));
 
-  async function moveSecondFloorUp() {
-    fireEvent(screen.getByLabelText("Reorder 2nd floor"), "accessibilityAction", {
+  function moveUp(name) {
+    fireEvent(screen.getByLabelText(`Reorder ${name}`), "accessibilityAction", {
       nativeEvent: { actionName: "moveUp" },
     });
-    await waitUntilSettled();
   }
 
   test("moves a node above its sibling", async () => {
-    await moveSecondFloorUp();
+    moveUp("2nd floor");
+    await waitUntilSettled();
 
     expect(listTreeNames()).toEqual(["2nd floor", "1st floor", "Flat 1", "Tap"]);
+  });
+
+  test("keeps a second move that is made while the first is being stored", async () => {
+    await chooseNodeAction("2nd floor", "Duplicate");
+
+    moveUp("3rd floor");
+    moveUp("3rd floor");
+    await waitUntilSettled();
+
+    expect(listTreeNames()).toEqual(["3rd floor", "1st floor", "Flat 1", "Tap", "2nd floor"]);
   });
 
   test("restores the stored order when saving fails", async () => {
     jest.spyOn(console, "warn").mockImplementationOnce(() => {});
     environment.simulatedDevice.setState({ isWritingFailing: true });
 
-    await moveSecondFloorUp();
+    moveUp("2nd floor");
+    await waitUntilSettled();
 
     expect(listTreeNames()).toEqual(["1st floor", "Flat 1", "Tap", "2nd floor"]);
   });
