@@ -4,6 +4,9 @@ import { useStore } from "zustand";
 /** Holds the store of `createRunnerStore`. */
 export const RunnerStoreContext = createContext(null);
 
+/** Holds the result of `getJob`, which outlives the header of each step. */
+export const JobContext = createContext(null);
+
 /** Holds the result of `usePointActions`, which outlives the panel of each step. */
 export const PointActionsContext = createContext([]);
 

@@ -1,14 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
+import { use } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "../../components/IconButton";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
-import { getJob } from "../../database/jobs";
 import { formatLocationPath } from "../../domain/text";
-import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 import { SensorPill } from "../sensor/SensorPill";
 import { JobProgress } from "./JobProgress";
-import { useRunnerStore } from "./RunnerContext";
+import { JobContext, useRunnerStore } from "./RunnerContext";
 
 function ExitButton({ job }) {
   const { t } = useTranslation("runner");
@@ -27,8 +26,7 @@ function ExitButton({ job }) {
 
 export function RunnerHeader() {
   const jobPoint = useRunnerStore((state) => state.jobPoint);
-  const initialJob = useRunnerStore((state) => state.initialJob);
-  const { data: job = initialJob } = useDatabaseQuery(getJob, [jobPoint.jobId]);
+  const job = use(JobContext);
 
   return (
     <View className="pb-1">

@@ -2,11 +2,12 @@ import { useKeepAwake } from "expo-keep-awake";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RadialGlow } from "../../components/RadialGlow";
+import { getJob } from "../../database/jobs";
 import { hasRunEnded, isRunOpen, needsParameters } from "../../state/runner/runnerSelectors";
+import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 import { CurrentStep } from "./CurrentStep";
 import { ParametersForm } from "./ParametersForm";
-import { PointActionsContext, useRunnerStore } from "./RunnerContext";
-import { RunnerHeader } from "./RunnerHeader";
+import { JobContext, PointActionsContext, useRunnerStore } from "./RunnerContext";
 import { useConditionHaptic } from "./useConditionHaptic";
 import { usePointActions } from "./usePointActions";
 import { useQuantityStyle } from "./useQuantityStyle";
@@ -34,9 +35,6 @@ function MeasuringSurface() {
         radius={isLandscape ? 60 : 75}
       />
       <View className="flex-1" style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
-        <View className="px-4">
-          <RunnerHeader />
-        </View>
         <CurrentStep key={stepIndex} />
       </View>
     </View>
@@ -46,13 +44,15 @@ function MeasuringSurface() {
 export function RunnerView() {
   const isAskingParameters = useRunnerStore(needsParameters);
   const hasOpenRun = useRunnerStore(isRunOpen);
+  const initialJob = useRunnerStore((state) => state.initialJob);
+  const { data: job = initialJob } = useDatabaseQuery(getJob, [initialJob.id]);
   const pointActions = usePointActions(useRunnerExit());
   useConditionHaptic(hasRunEnded, "success");
 
   return (
     <PointActionsContext value={pointActions}>
       {hasOpenRun && <WakeLock />}
-      {isAskingParameters ? <ParametersForm /> : <MeasuringSurface />}
+      <JobContext value={job}>{isAskingParameters ? <ParametersForm /> : <MeasuringSurface />}</JobContext>
     </PointActionsContext>
   );
 }

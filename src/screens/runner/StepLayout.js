@@ -10,6 +10,7 @@ import { PointActionRow } from "./panel/PointActionRow";
 import { PointBriefing } from "./PointBriefing";
 import { PreviousStepButton } from "./panel/PreviousStepButton";
 import { StepHeading } from "./panel/StepHeading";
+import { RunnerHeader } from "./RunnerHeader";
 import { useRunnerLayout } from "./useRunnerLayout";
 
 const styles = StyleSheet.create({
@@ -24,20 +25,13 @@ const styles = StyleSheet.create({
   },
 });
 
-/**
- * The measuring surface with `children`, and the control panel: below it, or beside it in landscape. The panel holds
- * the step's heading with `accessory`, then `controls`, the point actions, and the buttons `actions`.
- */
-export function StepLayout({ accessory, controls, actions, hasKeypad = false, children }) {
-  const { isLandscape, isShort } = useRunnerLayout();
-  const hasActionMenu = hasKeypad && isShort;
-
+function StepSurface({ hasKeypad, children }) {
   return (
-    <View
-      className={mergeClasses("flex-1", isLandscape && "flex-row")}
-      style={{ paddingBottom: useDockBottomMargin() }}
-    >
-      <ScrollView className="min-h-24 flex-1" contentContainerStyle={styles.scrollContent} alwaysBounceVertical={false}>
+    <View className="min-h-[200px] flex-1">
+      <View className="px-4">
+        <RunnerHeader />
+      </View>
+      <ScrollView className="flex-1" contentContainerStyle={styles.scrollContent} alwaysBounceVertical={false}>
         <EntranceView fromY={14} style={styles.surface}>
           {/* The keypad leaves little room, and the value that is being typed must stay in view. */}
           {hasKeypad && children}
@@ -46,25 +40,42 @@ export function StepLayout({ accessory, controls, actions, hasKeypad = false, ch
           {!hasKeypad && children}
         </EntranceView>
       </ScrollView>
-      <View
-        className={mergeClasses(
-          "shrink px-2.5",
-          isLandscape ? "w-1/2 max-w-[440px] justify-end" : "w-full max-w-column self-center",
-        )}
-      >
-        <FloatingPanel className={mergeClasses("shrink", hasKeypad && "gap-2")}>
-          <ScrollView className="grow-0" alwaysBounceVertical={false}>
-            <View className={hasKeypad ? "gap-2" : "gap-2.5"}>
-              <StepHeading>{hasActionMenu ? <PointActionMenu /> : accessory}</StepHeading>
-              {controls}
-              {!hasActionMenu && <PointActionRow />}
-            </View>
-          </ScrollView>
-          <View className="flex-row gap-2">
-            <PreviousStepButton />
-            {actions}
-          </View>
-        </FloatingPanel>
+    </View>
+  );
+}
+
+/** The step's heading with `accessory`, then `controls`, the point actions, and the buttons `actions`. */
+function StepPanel({ hasKeypad, accessory, controls, actions }) {
+  const hasActionMenu = useRunnerLayout().isShort && hasKeypad;
+
+  return (
+    <FloatingPanel className={mergeClasses("shrink", hasKeypad && "gap-2")}>
+      <ScrollView className="grow-0" alwaysBounceVertical={false}>
+        <View className={hasKeypad ? "gap-2" : "gap-2.5"}>
+          <StepHeading>{hasActionMenu ? <PointActionMenu /> : accessory}</StepHeading>
+          {controls}
+          {!hasActionMenu && <PointActionRow />}
+        </View>
+      </ScrollView>
+      <View className="flex-row gap-2">
+        <PreviousStepButton />
+        {actions}
+      </View>
+    </FloatingPanel>
+  );
+}
+
+/** The measuring surface with `children`, and a StepPanel: below it, or beside it in landscape. */
+export function StepLayout({ hasKeypad = false, children, ...panelProps }) {
+  const { isLandscape } = useRunnerLayout();
+  const paddingBottom = useDockBottomMargin();
+  const dockClasses = isLandscape ? "w-1/2 max-w-[440px] justify-end" : "w-full max-w-column self-center";
+
+  return (
+    <View className={mergeClasses("flex-1", isLandscape && "flex-row")} style={{ paddingBottom }}>
+      <StepSurface hasKeypad={hasKeypad}>{children}</StepSurface>
+      <View className={mergeClasses("shrink px-2.5", dockClasses)}>
+        <StepPanel hasKeypad={hasKeypad} {...panelProps} />
       </View>
     </View>
   );

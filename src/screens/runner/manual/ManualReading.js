@@ -29,7 +29,7 @@ function ErrorBadge({ error, text, channel: { measurand, unit } }) {
   });
 
   return (
-    <View accessible role="alert" className="max-w-full">
+    <View accessible role="alert" className="items-center">
       <Badge icon="alert-circle" tone="fail" label={label} />
     </View>
   );
@@ -43,14 +43,17 @@ export function ManualReading({ reading }) {
   const limit = useRunnerStore((state) => getReadingLimit(state, reading));
   useConditionHaptic(hasManualError, "error");
 
+  // The error stands above the value, where the panel cannot cover it on a short screen.
   return (
-    <ReadingDisplay
-      label={reading.role && describeManualReading(reading, localizer)}
-      valueText={text}
-      unit={reading.channel.unit}
-    >
+    <View>
       {error && <ErrorBadge error={error} text={text} channel={reading.channel} />}
-      {!error && limit && <LimitBadge value={parseDecimal(text, localizer.locale)} limit={limit} />}
-    </ReadingDisplay>
+      <ReadingDisplay
+        label={!error && reading.role && describeManualReading(reading, localizer)}
+        valueText={text}
+        unit={reading.channel.unit}
+      >
+        {!error && limit && <LimitBadge value={parseDecimal(text, localizer.locale)} limit={limit} />}
+      </ReadingDisplay>
+    </View>
   );
 }
