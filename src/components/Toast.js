@@ -15,7 +15,10 @@ export function Toast({ tone, text, onOpenHelp, onClose }) {
   const insets = useSafeAreaInsets();
 
   return (
-    <View className="absolute w-full max-w-column self-center px-2.5" style={{ top: insets.top + 8 }}>
+    <View
+      className="absolute w-full max-w-column self-center"
+      style={{ top: insets.top + 8, paddingLeft: insets.left + 10, paddingRight: insets.right + 10 }}
+    >
       <EntranceView fromY={-24}>
         <View
           className="flex-row items-center gap-3 rounded-card border border-border bg-surface py-2.5 pl-3"

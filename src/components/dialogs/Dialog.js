@@ -1,12 +1,13 @@
 import { BlurView } from "expo-blur";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { Pressable, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { mergeClasses } from "../../utils/mergeClasses";
 import { AppText } from "../AppText";
 import { EntranceView } from "../EntranceView";
 import { IconTile } from "../IconTile";
 import { useHardwareBack } from "../useHardwareBack";
+import { DialogScrollView } from "./DialogScrollView";
 
 const styles = StyleSheet.create({
   keyboardArea: { flex: 1 },
@@ -42,11 +43,14 @@ function DialogHeader({ icon, tone, color, title, message }) {
  */
 export function Dialog({ onDismiss, hasList = false, footer, children, ...headerProps }) {
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  // On a small phone the keyboard leaves no space for both the header and the results of a search.
+  const hasHeader = !(hasList && isKeyboardVisible);
   useHardwareBack(onDismiss);
 
   const content = (
     <View className={mergeClasses("gap-2.5 p-3.5", hasList && "flex-1", footer && "pb-0")}>
-      <DialogHeader {...headerProps} />
+      {hasHeader && <DialogHeader {...headerProps} />}
       {children}
     </View>
   );
@@ -57,13 +61,25 @@ export function Dialog({ onDismiss, hasList = false, footer, children, ...header
       aria-modal
       aria-label={headerProps.title}
       className="absolute inset-0"
-      onAccessibilityEscape={onDismiss}
+      // A flattened view would not receive VoiceOver's escape gesture.
+      collapsable={false}
+      onAccessibilityEscape={() => onDismiss?.()}
     >
       <BlurView intensity={50} tint="dark" style={StyleSheet.absoluteFill} />
-      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        automaticOffset
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.keyboardArea}
+      >
         <View
-          className="flex-1 items-center justify-center bg-black/30 px-2.5"
-          style={{ paddingTop: insets.top + 12, paddingBottom: insets.bottom + 12 }}
+          className="flex-1 items-center justify-center bg-black/30"
+          style={{
+            paddingTop: insets.top + 12,
+            paddingBottom: insets.bottom + 12,
+            paddingLeft: insets.left + 10,
+            paddingRight: insets.right + 10,
+          }}
         >
           <Pressable
             aria-hidden
@@ -74,13 +90,7 @@ export function Dialog({ onDismiss, hasList = false, footer, children, ...header
           />
           <EntranceView fromScale={0.94} style={hasList ? styles.listCard : styles.card}>
             <View className="shrink grow overflow-hidden rounded-panel border border-white/15 bg-dialog">
-              {hasList ? (
-                content
-              ) : (
-                <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-                  {content}
-                </ScrollView>
-              )}
+              {hasList ? content : <DialogScrollView>{content}</DialogScrollView>}
               {footer ? <View className="gap-2.5 p-3.5 pt-3">{footer}</View> : null}
             </View>
           </EntranceView>

@@ -1,11 +1,25 @@
 import { createContext, use, useCallback, useRef, useState } from "react";
 import { Keyboard, View } from "react-native";
+import { mergeClasses } from "../../utils/mergeClasses";
 
 const OpenDialogContext = createContext(null);
 
 /** Returns `openDialog(Component, props)`, which resolves to the value that the component passes to `onClose`, or null. */
 export function useOpenDialog() {
   return use(OpenDialogContext);
+}
+
+// With `display: none`, iOS would destroy the native views, and a virtualised list would measure rows of height 0.
+function DialogLayer({ isHidden, children }) {
+  return (
+    <View
+      aria-hidden={isHidden}
+      collapsable={false}
+      className={mergeClasses("absolute inset-0", isHidden && "pointer-events-none opacity-0")}
+    >
+      {children}
+    </View>
+  );
 }
 
 /** Shows a stack of dialogs over `children`, and `Overlay` over both. Lower dialogs are hidden but keep their state. */
@@ -32,9 +46,9 @@ export function DialogProvider({ Overlay, children }) {
         {children}
       </View>
       {dialogs.map(({ id, element }, index) => (
-        <View key={id} className="absolute inset-0" style={{ display: index === dialogs.length - 1 ? "flex" : "none" }}>
+        <DialogLayer key={id} isHidden={index < dialogs.length - 1}>
           {element}
-        </View>
+        </DialogLayer>
       ))}
       <Overlay hasOpenDialog={dialogs.length > 0} />
     </OpenDialogContext>

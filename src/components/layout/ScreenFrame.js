@@ -7,6 +7,7 @@ import { GUTTER_PT } from "../../theme/tokens";
 import { RadialGlow } from "../RadialGlow";
 import { BottomDock, DOCK_MARGIN_PT, useDockBottomMargin } from "./BottomDock";
 import { FloatingPanel } from "./FloatingPanel";
+import { useIsShortWindow } from "./useIsShortWindow";
 
 export const COLUMN_CLASSES = "w-full max-w-column self-center px-4";
 
@@ -30,10 +31,14 @@ function BackgroundWash() {
   );
 }
 
-/** The background, safe areas, header and floating footer of a screen. The footer stays above the keyboard. */
+/**
+ * The background, safe areas, header and floating footer of a screen. The footer stays above the keyboard, except in a
+ * short window, where it would cover the focused field.
+ */
 export function ScreenFrame({ header, footer, reservedHeight = 0, children }) {
   const insets = useSafeAreaInsets();
   const bottomMargin = useDockBottomMargin();
+  const isShortWindow = useIsShortWindow();
   const [footerHeight, setFooterHeight] = useState(0);
   const coveredHeight = footer ? footerHeight : reservedHeight + bottomMargin;
 
@@ -45,7 +50,11 @@ export function ScreenFrame({ header, footer, reservedHeight = 0, children }) {
         <BottomPaddingContext value={coveredHeight + GUTTER_PT}>{children}</BottomPaddingContext>
       </View>
       {footer ? (
-        <KeyboardStickyView style={FOOTER_STYLE} offset={{ opened: bottomMargin - DOCK_MARGIN_PT }}>
+        <KeyboardStickyView
+          enabled={!isShortWindow}
+          style={FOOTER_STYLE}
+          offset={{ opened: bottomMargin - DOCK_MARGIN_PT }}
+        >
           <BottomDock onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
             <FloatingPanel>{footer}</FloatingPanel>
           </BottomDock>
