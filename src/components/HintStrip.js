@@ -6,18 +6,21 @@ import { mergeClasses } from "../utils/mergeClasses";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
+import { useAnnouncement } from "./useAnnouncement";
 
-/** A tinted hint or warning. With `onPress` it is a button. */
+/** A tinted hint or warning. With `onPress` it is a button; with `isAnnounced` a screen reader speaks it. */
 export function HintStrip({
   text,
   detail,
   icon = "information-circle",
   tone = "accent",
+  isAnnounced = false,
   className,
   ...containerProps
 }) {
   const { colors } = useTheme();
   const Container = containerProps.onPress ? Touchable : View;
+  useAnnouncement(isAnnounced ? text : null);
 
   return (
     <Container

@@ -2,12 +2,15 @@ import { View } from "react-native";
 import { mergeClasses } from "../../utils/mergeClasses";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
+import { useAnnouncement } from "../useAnnouncement";
 
 export function FieldError({ message }) {
+  useAnnouncement(message);
+
   return (
     <View className="flex-row gap-1.5">
       <Icon name="alert-circle" size={17} tone="fail" />
-      <AppText role="alert" aria-live="polite" variant="caption" tone="fail" className="flex-1">
+      <AppText role="alert" variant="caption" tone="fail" className="flex-1">
         {message}
       </AppText>
     </View>

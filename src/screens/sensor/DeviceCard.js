@@ -4,6 +4,7 @@ import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { RadialGlow } from "../../components/RadialGlow";
 import { Spinner } from "../../components/Spinner";
+import { useAnnouncement } from "../../components/useAnnouncement";
 import { joinParts } from "../../domain/text";
 import { useSensorStore } from "../../state/AppContext";
 import { ThemeScope, useTheme } from "../../theme/ThemeScope";
@@ -16,6 +17,8 @@ function DeviceHeader({ connectionStatus }) {
   const { name, model, serialNumber } = useSensorStore((state) => state.device ?? state.targetDevice);
   const battery = useSensorStore(selectCurrentBattery);
   const details = joinParts([model !== name && model, serialNumber && t("device.serial", { serialNumber })]);
+  const statusText = t(`status.${connectionStatus}`);
+  useAnnouncement(statusText);
 
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-1 gap-y-2">
@@ -27,9 +30,7 @@ function DeviceHeader({ connectionStatus }) {
       </View>
       <View className="min-h-10 flex-row items-center gap-1.5 rounded-full bg-white/10 px-3">
         <StatusMark connectionStatus={connectionStatus} battery={battery} />
-        <AppText aria-live="polite" variant="label">
-          {joinParts([t(`status.${connectionStatus}`), formatBattery(battery)])}
-        </AppText>
+        <AppText variant="label">{joinParts([statusText, formatBattery(battery)])}</AppText>
       </View>
     </View>
   );
