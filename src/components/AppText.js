@@ -1,4 +1,4 @@
-import { Text } from "react-native";
+import { StyleSheet, Text } from "react-native";
 import { mergeClasses } from "../utils/mergeClasses";
 
 export const MAX_FONT_SCALE = 1.6;
@@ -28,12 +28,21 @@ const TONE_TEXT_CLASSES = {
 
 const TABULAR_STYLE = { fontVariant: ["tabular-nums"] };
 
+// iOS scales the font but not a fixed line height. If that exceeds the rounded frame, the text shrinks to 4 pt.
+const FITTED_STYLE = { lineHeight: undefined };
+
 export function AppText({ variant = "body", tone, isTabular = false, className, style, ...textProps }) {
+  // An array literal would make NativeWind resolve the classes again on every render.
+  const baseStyle = StyleSheet.compose(
+    isTabular ? TABULAR_STYLE : null,
+    textProps.adjustsFontSizeToFit ? FITTED_STYLE : null,
+  );
+
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={mergeClasses("text-primary", VARIANT_CLASSES[variant], TONE_TEXT_CLASSES[tone], className)}
-      style={isTabular ? { ...TABULAR_STYLE, ...style } : style}
+      style={StyleSheet.compose(baseStyle, style)}
       {...textProps}
     />
   );

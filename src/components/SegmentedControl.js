@@ -16,6 +16,8 @@ function Segment({ label, isSelected, onPress }) {
       onPress={onPress}
     >
       <View
+        // Android creates a flattened view from the changed props alone, so the selection would have square corners.
+        collapsable={false}
         className={mergeClasses("grow items-center justify-center rounded-xl px-2", isSelected && "bg-white")}
         style={isSelected ? SHADOWS.raised : undefined}
       >

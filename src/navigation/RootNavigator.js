@@ -13,6 +13,9 @@ const Stack = createNativeStackNavigator();
 // Screens draw their own headers. None is presented as a native modal, which on iOS would cover the dialogs.
 const SCREEN_OPTIONS = { headerShown: false };
 
+// From iOS 26 a swipe to the right goes back from anywhere, which competes with signing, photos and the zoomed report.
+const STACK_OPTIONS = { ...SCREEN_OPTIONS, fullScreenGestureEnabled: false };
+
 function TabNavigator() {
   return (
     <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}>
@@ -34,7 +37,7 @@ export function RootNavigator({ navigationRef }) {
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <DialogProvider Overlay={MessageHost}>
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {STACK_ROUTES.map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />

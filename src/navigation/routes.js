@@ -28,7 +28,5 @@ const { Home, Customers, Buildings, Archive, Support, ...stackRoutes } = {
   ...supportRoutes,
 };
 
-export const TAB_ROUTES = Object.entries({ Home, Customers, Buildings, Archive, Support }).filter(
-  ([, component]) => component,
-);
+export const TAB_ROUTES = Object.entries({ Home, Customers, Buildings, Archive, Support });
 export const STACK_ROUTES = Object.entries(stackRoutes);
