@@ -1,3 +1,4 @@
+import { syncOpenJobs } from "../database/jobSync";
 import { getSettings } from "../database/settings";
 import { getJobDirectory } from "../domain/filePaths";
 import { copyJobRows, listJobFilePaths } from "./jobRows";
@@ -26,9 +27,21 @@ async function countChanges(source, target) {
   };
 }
 
+/** The local version of a building can be newer than the one that a job in the file has copied. */
+async function syncAddedJobs(target, jobIds) {
+  const rows = await target.getAll(
+    "SELECT DISTINCT building_id FROM jobs WHERE status != 'finished' AND id IN (SELECT value FROM json_each(?))",
+    [jobIds],
+  );
+  for (const { buildingId } of rows) {
+    await syncOpenJobs(target, buildingId);
+  }
+}
+
 /** `createdPaths` receives each file or directory before it is written. */
 async function mergeContent({ source, target, fileStorage, createdPaths, onProgress }) {
   onProgress?.(0);
+  const { logoPath: localLogoPath } = await getSettings(target);
   await mergeRecords(source, target);
   for (const tableName of ADDITIVE_TABLES) {
     await forEachPage(source, tableName, ALL_ROWS, (rows) =>
@@ -37,7 +50,7 @@ async function mergeContent({ source, target, fileStorage, createdPaths, onProgr
   }
 
   const { logoPath } = await getSettings(target);
-  if (logoPath && (await fileStorage.getSize(logoPath)) === null) {
+  if (logoPath !== localLogoPath) {
     createdPaths.push(logoPath);
     await extractFile(source, fileStorage, logoPath);
   }
@@ -52,6 +65,7 @@ async function mergeContent({ source, target, fileStorage, createdPaths, onProgr
     }
     await copyJobRows(source, target, jobId);
   }
+  await syncAddedJobs(target, jobIds);
 }
 
 /**

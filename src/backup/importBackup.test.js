@@ -66,6 +66,14 @@ test("changes nothing after Cancel", async () => {
   expect(await getInstallationState(receiver)).toEqual(stateBefore);
 });
 
+test("replaces the partial logo that a killed import left", async () => {
+  await receiver.services.fileStorage.writeFile("letterhead/logo.png", new Uint8Array(10));
+
+  await importFile(receiver, filePath);
+
+  expect(await receiver.services.fileStorage.getSize("letterhead/logo.png")).toBe(600_000);
+});
+
 test("removes its copy of the file", async () => {
   await importFile(receiver, filePath);
 

@@ -29,13 +29,8 @@ export async function listJobFilePaths(connection, jobId) {
   return rows.map((row) => row.path);
 }
 
-// Recording ids are integers that each installation counts by itself, so an id that is taken is replaced.
-async function copyRecording(source, target, recording) {
-  const isIdTaken = await target.getFirst("SELECT id FROM recordings WHERE id = ?", [recording.id]);
-  const { lastInsertRowId } = await target.insertRow("recordings", {
-    ...recording,
-    id: isIdTaken ? null : recording.id,
-  });
+async function copyRecording(source, target, recording, targetId) {
+  const { lastInsertRowId } = await target.insertRow("recordings", { ...recording, id: targetId });
   const samples = await source.getAll(
     "SELECT ? AS recording_id, offset_ms, value FROM samples WHERE samples.recording_id = ?",
     [lastInsertRowId, recording.id],
@@ -52,7 +47,12 @@ export async function copyJobRows(source, target, jobId) {
   const recordings = await source.getAll(`SELECT * FROM recordings WHERE attempt_id IN (${ATTEMPT_IDS}) ORDER BY id`, [
     jobId,
   ]);
+  // Each installation counts its own recording ids. They order a report, so one collision replaces all of the job's.
+  const hasIdCollision = await target.getFirst(
+    "SELECT id FROM recordings WHERE id IN (SELECT value FROM json_each(?)) LIMIT 1",
+    [recordings.map(({ id }) => id)],
+  );
   for (const recording of recordings) {
-    await copyRecording(source, target, recording);
+    await copyRecording(source, target, recording, hasIdCollision ? null : recording.id);
   }
 }
