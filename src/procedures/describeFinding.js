@@ -86,6 +86,8 @@ const DESCRIBERS = {
   inspection: describeInspection,
   stabilisation: describeStabilisation,
   implausibleValue: describeImplausibleValue,
+  shortRun: ({ label }, localizer) => prefixLabel(label, localizer.t("results:shortRun"), localizer),
+  abandoned: (finding, localizer) => localizer.t("results:abandoned"),
   missingParameters: (finding, localizer) => localizer.t("results:missingParameters"),
 };
 

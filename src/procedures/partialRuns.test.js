@@ -154,3 +154,22 @@ test("the point's own target is still evaluated on a partial run", () => {
 
   expect(evaluation).toMatchObject({ result: "pass", isPartial: true });
 });
+
+test("a run that was stopped before its first sample marks the attempt as partial", () => {
+  const recordingOverrides = { open1: { samples: [], isPartial: true } };
+
+  const evaluation = evaluateTemplate("four-pascal", { values: { roomPressure: -1 }, recordingOverrides });
+
+  expect(evaluation.isPartial).toBe(true);
+});
+
+test.each([
+  ["no sample", []],
+  ["10 of 30 s", createSamples(0, 10, () => -1)],
+])("a prescribed run without a criterion prevents a pass if it has %s", (_, samples) => {
+  const recordingOverrides = { open1: { samples, isPartial: true } };
+
+  const evaluation = evaluateTemplate("four-pascal", { values: { roomPressure: -1 }, recordingOverrides });
+
+  expect(evaluation).toMatchObject({ result: "none", isIncomplete: true });
+});

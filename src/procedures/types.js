@@ -71,7 +71,8 @@
 
 /**
  * @typedef {object} Finding The remaining properties depend on `kind` and hold all that its sentence needs.
- * @property {"criterion" | "inspection" | "stabilisation" | "implausibleValue" | "missingParameters"} kind
+ * @property {"criterion" | "inspection" | "stabilisation" | "shortRun" | "implausibleValue" | "missingParameters" |
+ *   "abandoned"} kind
  * @property {"pass" | "fail" | "incomplete" | "recorded"} status
  * @property {LocalizedText[]} [advice]
  */
