@@ -1,7 +1,4 @@
-import { addHours } from "date-fns/addHours";
 import { addMonths } from "date-fns/addMonths";
-import { endOfDay } from "date-fns/endOfDay";
-import { startOfDay } from "date-fns/startOfDay";
 import { useState } from "react";
 import { View } from "react-native";
 import DateTimePicker from "react-native-ui-datepicker";
@@ -30,23 +27,10 @@ function createCalendarStyles(colors) {
 }
 
 /**
- * Rounds the picker's dates to the nearest start or end of a day. On iOS, Hermes' `formatToParts` reports the "1" of
- * "GMT+1" as the minute, so dayjs misses midnight by up to an hour and a range would end on the following day.
- */
-function roundSelection({ date, startDate, endDate }) {
-  const roundToStart = (instant) => instant && startOfDay(addHours(instant, 12));
-  return {
-    date: roundToStart(date),
-    startDate: roundToStart(startDate),
-    endDate: endDate && endOfDay(addHours(endDate, -12)),
-  };
-}
-
-/**
  * A month view for the content of a Dialog, whose padding it overlaps so that seven 48 pt days fit a 360 pt screen.
  * It takes the props of react-native-ui-datepicker, whose own header has English-only accessibility labels.
  */
-export function Calendar({ localizer, initialMonth, onChange, ...pickerProps }) {
+export function Calendar({ localizer, initialMonth, ...pickerProps }) {
   const { t, language, formatDate } = localizer;
   const { colors } = useTheme();
   const [month, setMonth] = useState(initialMonth);
@@ -80,7 +64,6 @@ export function Calendar({ localizer, initialMonth, onChange, ...pickerProps }) 
           weekdaysHeight={WEEKDAYS_HEIGHT_PT}
           containerHeight={WEEKDAYS_HEIGHT_PT + MAX_WEEK_COUNT * DAY_SIZE_PT}
           styles={createCalendarStyles(colors)}
-          onChange={(selection) => onChange(roundSelection(selection))}
           {...pickerProps}
         />
       </View>

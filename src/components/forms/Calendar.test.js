@@ -5,7 +5,7 @@ import { Calendar } from "./Calendar";
 
 const localizer = createLocalizer({ locale: "en-GB" });
 
-// Hermes on iOS returns the "1" of "GMT+1" as a second part of the type "minute".
+// Hermes on iOS returns the "1" of "GMT+1" as a second part of the type "minute", which skews dayjs' time zones.
 beforeEach(() => {
   const { formatToParts } = Intl.DateTimeFormat.prototype;
   jest.spyOn(Intl.DateTimeFormat.prototype, "formatToParts").mockImplementation(function appendMinute(date) {
