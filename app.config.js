@@ -32,7 +32,8 @@ module.exports = {
     "expo-font",
     "expo-sqlite",
     "expo-mail-composer",
-    ["expo-localization", { supportedLocales: ["en", "de"] }],
+    // By default an Android phone that is set to Arabic would mirror the screens and the keypad around English texts.
+    ["expo-localization", { supportedLocales: ["en", "de"], supportsRTL: false }],
     [
       "expo-splash-screen",
       {
