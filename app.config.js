@@ -32,7 +32,7 @@ module.exports = {
     "expo-font",
     "expo-sqlite",
     "expo-mail-composer",
-    // By default an Android phone that is set to Arabic would mirror the screens and the keypad around English texts.
+    // Both languages run left to right, and a mirrored layout would reverse the keypad.
     ["expo-localization", { supportedLocales: ["en", "de"], supportsRTL: false }],
     [
       "expo-splash-screen",
