@@ -7,34 +7,28 @@ import { useLocalizer } from "../../locales/useLocalizer";
 import { useAppContext } from "../../state/AppContext";
 import { useAction } from "../../state/useAction";
 
-function LinkButton({ url, errorKey, ...buttonProps }) {
+/** `kind` is "call" or "mail". */
+function LinkButton({ kind, name, url }) {
+  const { t } = useLocalizer();
   const { systemSettings } = useAppContext().services;
-  const openUrl = useAction(() => systemSettings.openUrl(url), { errorKey });
+  const openUrl = useAction(() => systemSettings.openUrl(url), { errorKey: `customers:contact.${kind}Failed` });
 
-  return <IconButton tone="accent" className="bg-accentTint" onPress={openUrl.run} {...buttonProps} />;
+  return (
+    <IconButton
+      icon={kind}
+      label={t(`customers:contact.${kind}`, { name })}
+      tone="accent"
+      className="bg-accentTint"
+      onPress={openUrl.run}
+    />
+  );
 }
 
 export function ContactRow({ contact: { name, role, phone, email } }) {
-  const { t } = useLocalizer();
-
   const linkButtons = (
     <View className="flex-row gap-2">
-      {phone ? (
-        <LinkButton
-          icon="call"
-          label={t("customers:contact.call", { name })}
-          url={getPhoneUrl(phone)}
-          errorKey="customers:contact.callFailed"
-        />
-      ) : null}
-      {email ? (
-        <LinkButton
-          icon="mail"
-          label={t("customers:contact.mail", { name })}
-          url={getMailUrl(email)}
-          errorKey="customers:contact.mailFailed"
-        />
-      ) : null}
+      {phone ? <LinkButton kind="call" name={name} url={getPhoneUrl(phone)} /> : null}
+      {email ? <LinkButton kind="mail" name={name} url={getMailUrl(email)} /> : null}
     </View>
   );
 
