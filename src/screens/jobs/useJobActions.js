@@ -64,5 +64,8 @@ export function useJobActions(job) {
     showSuccess("jobs:followUp.done");
   }
 
-  return { confirmReopen, confirmDelete, chooseCustomer, startFollowUp };
+  // A PDF that names one customer must not appear in the archive or export of another.
+  const canChooseCustomer = job.mode === "quick" && !job.signedHeader?.customer;
+
+  return { confirmReopen, confirmDelete, canChooseCustomer, chooseCustomer, startFollowUp };
 }

@@ -10,7 +10,7 @@ export function useJobMenu(job) {
   const { t } = useLocalizer();
   const navigation = useNavigation();
   const { chooseOption } = useDialogs();
-  const { confirmReopen, confirmDelete, chooseCustomer, startFollowUp } = useJobActions(job);
+  const { confirmReopen, confirmDelete, canChooseCustomer, chooseCustomer, startFollowUp } = useJobActions(job);
   const followUpCount = isJobFinished(job) ? getFollowUpCount(job.outcomeCounts) : 0;
 
   const jobOptions = [
@@ -20,7 +20,7 @@ export function useJobMenu(job) {
       subtitle: t("jobs:menu.followUpDetail", { count: followUpCount }),
       value: startFollowUp,
     },
-    job.mode === "quick" && {
+    canChooseCustomer && {
       icon: "person-add",
       title: t(job.customerId ? "jobs:menu.changeCustomer" : "jobs:menu.attachCustomer"),
       subtitle: job.customerName,

@@ -1,16 +1,10 @@
 import { useMemo, useState } from "react";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
-import { useContentBottomPadding } from "../../../components/layout/ScreenFrame";
+import { FormScrollView } from "../../../components/layout/FormScrollView";
 import { ScreenList } from "../../../components/layout/ScreenList";
 import { CardSegment } from "../../../components/ListCard";
 import { getVisibleRows } from "../../../domain/structureTree";
 import { countSelectedPoints } from "./pointSelection";
 import { SelectionRow } from "./SelectionRow";
-
-/** Keeps a focused field of the list header above the keyboard and the footer. */
-function FormScrollView(scrollViewProps) {
-  return <KeyboardAwareScrollView bottomOffset={useContentBottomPadding()} {...scrollViewProps} />;
-}
 
 /** The building's tree without its empty nodes, collapsed at first, with a checkbox for each branch. */
 export function SelectionTree({ rows, selectedPoints, onToggleBranch, ...listProps }) {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { finishSampleJob } from "../../../../dev/sampleData/finishSampleJob";
 import { createSampleCustomer } from "../../../../dev/sampleData/sampleBuildings";
 import { createSamplePlannedJob, createSampleQuickJob } from "../../../../dev/sampleData/sampleJobs";
 import { createJobFixtures } from "../../../../test/support/jobFixtures";
@@ -12,7 +13,7 @@ import {
 } from "../../../../test/support/renderApp";
 import { pressButtons } from "../../../../test/support/runnerScreen";
 import { signAndFinish } from "../../../../test/support/signJob";
-import { getJob } from "../../../database/jobs";
+import { attachCustomer, getJob } from "../../../database/jobs";
 
 let fixtures;
 
@@ -142,4 +143,15 @@ describe("a finished job", () => {
 
     expect(await screen.findByRole("button", { name: /^Flat/ })).toHaveAccessibleName("Flat 2, 4 open");
   });
+});
+
+test("a quick job that was signed for a customer offers no other customer", async () => {
+  const { jobId } = await fixtures.write(createSampleQuickJob, { values: 62 });
+  await fixtures.write(attachCustomer, jobId, await fixtures.write(createSampleCustomer));
+  await finishSampleJob(fixtures, jobId);
+  await openOverview({ jobId });
+
+  await pressButton("More actions");
+
+  expect(screen.queryByText("Change customer", { includeHiddenElements: true })).toBeNull();
 });

@@ -9,8 +9,12 @@ import { useJobActions } from "../useJobActions";
 /** What a quick job leaves open at its start: the customer and further points. */
 export function QuickJobActions({ job, onAddPoint }) {
   const { t } = useLocalizer();
-  const customerAction = useAction(useJobActions(job).chooseCustomer);
+  const { canChooseCustomer, chooseCustomer } = useJobActions(job);
+  const customerAction = useAction(chooseCustomer);
 
+  if (!canChooseCustomer) {
+    return null;
+  }
   return (
     <ListCard>
       <ListRow
