@@ -12,13 +12,7 @@ export function FinishFooter({ finish, noticeId, onFinish }) {
   return (
     <>
       {noticeId && (
-        <HintStrip
-          role="alert"
-          aria-live="polite"
-          tone="warning"
-          icon="alert-circle"
-          text={t(`signing:errors.${noticeId}`)}
-        />
+        <HintStrip role="alert" isAnnounced tone="warning" icon="alert-circle" text={t(`signing:errors.${noticeId}`)} />
       )}
       <Button
         icon={finish.hasFailed ? "refresh" : "checkmark"}

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { EmptyState } from "../../components/EmptyState";
 import { ScreenScrollView } from "../../components/layout/ScreenScrollView";
 import { StackScreen } from "../../components/layout/StackScreen";
+import { useIsShortWindow } from "../../components/layout/useIsShortWindow";
 import { getTotalCount } from "../../domain/outcomes";
 import { SIGNATURE_ROLES } from "../../domain/signatureStrokes";
 import { joinParts } from "../../domain/text";
@@ -11,7 +12,6 @@ import { FinishFooter } from "./FinishFooter";
 import { OutcomeSummary } from "./OutcomeSummary";
 import { SignatureCard } from "./SignatureCard";
 import { useFinishJob } from "./useFinishJob";
-import { useIsShortWindow } from "./useIsShortWindow";
 import { useSignatureForm } from "./useSignatureForm";
 import { useSigningLeaveGuard } from "./useSigningLeaveGuard";
 

@@ -27,7 +27,7 @@ function ReportRedirect({ jobId }) {
   );
 }
 
-export function SigningScreen({ navigation, route }) {
+export function SigningScreen({ route }) {
   const { t } = useLocalizer();
   const { fileStorage } = useAppContext().services;
   const query = useDatabaseQuery(
@@ -37,9 +37,6 @@ export function SigningScreen({ navigation, route }) {
     }),
     [route.params.jobId],
   );
-
-  // From iOS 26 a swipe to the right goes back from anywhere on the screen. Here only a swipe from the edge does.
-  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   return (
     <QueryScreen query={query} title={t("signing:title")}>
