@@ -4,6 +4,7 @@ import { resolveProcedure } from "../procedures/resolveProcedure";
 import { getTimestamp } from "./getTimestamp";
 import { beginJobPointEdit } from "./jobLifeCycle";
 import { getJobPoint, updateJobPointStatus } from "./jobPoints";
+import { syncJobBuilding } from "./jobSync";
 import { finishOpenRecordings, listRecordingsWithSamples } from "./recordings";
 
 /** Returns the attempts of a job point, oldest first. */
@@ -41,18 +42,19 @@ export function resolveAttemptProcedure({ template, parameters, targetMin, targe
   return resolveProcedure({ template, parameters: attempt?.parameters ?? parameters, targetMin, targetMax });
 }
 
-async function evaluateStoredAttempt(connection, attempt) {
+async function evaluateStoredAttempt(connection, attempt, options) {
   return evaluateAttempt({
+    ...options,
     procedure: resolveAttemptProcedure(await getJobPoint(connection, attempt.jobPointId), attempt),
     stepAnswers: attempt.stepAnswers,
     recordings: await listRecordingsWithSamples(connection, attempt.id),
   });
 }
 
-async function closeAttempt(connection, attempt) {
+async function closeAttempt(connection, attempt, options) {
   await beginJobPointEdit(connection, attempt.jobPointId);
   await finishOpenRecordings(connection, attempt.id);
-  const evaluation = await evaluateStoredAttempt(connection, attempt);
+  const evaluation = await evaluateStoredAttempt(connection, attempt, options);
   await connection.updateRow("attempts", attempt.id, { evaluation, finishedAt: getTimestamp() });
   return evaluation;
 }
@@ -69,18 +71,21 @@ export async function finishAttempt(connection, attemptId) {
   return evaluation;
 }
 
-/** Evaluates and ends the open attempt of a job point, if there is one, without changing the point's status. */
+/** Ends the open attempt of a job point, if there is one, as failed or incomplete, without changing the point's status. */
 export async function closeOpenAttempt(connection, jobPointId) {
   const attempt = await getOpenAttempt(connection, jobPointId);
   if (attempt) {
-    await closeAttempt(connection, attempt);
+    await closeAttempt(connection, attempt, { isAbandoned: true });
   }
 }
 
 /** Makes a job point pending. Its next attempt is created when the first step is answered. */
 export async function redoJobPoint(connection, jobPointId) {
-  await beginJobPointEdit(connection, jobPointId);
+  const jobId = await beginJobPointEdit(connection, jobPointId);
   await closeOpenAttempt(connection, jobPointId);
+  if ((await listAttempts(connection, jobPointId)).length === 0) {
+    await syncJobBuilding(connection, jobId);
+  }
   await updateJobPointStatus(connection, jobPointId, { status: "pending", result: "none", isIncomplete: false });
 }
 

@@ -1,6 +1,7 @@
 import { closeOpenAttempt, hasRecordedFailure } from "./attempts";
 import { beginJobPointEdit, refreshJobStatus } from "./jobLifeCycle";
 import { setCurrentJobPoint } from "./jobPoints";
+import { syncJobBuilding } from "./jobSync";
 
 const SELECTED_POINTS = "job_id = ? AND status = ? AND id IN (SELECT value FROM json_each(?))";
 
@@ -38,6 +39,7 @@ export async function restoreSkippedJobPoints(connection, jobPointIds) {
     `UPDATE job_points SET status = 'pending', skip_reason = NULL, result = 'none' WHERE ${SELECTED_POINTS}`,
     [jobId, "skipped", jobPointIds],
   );
+  await syncJobBuilding(connection, jobId);
   await setCurrentJobPoint(connection, jobId, jobPointIds[0]);
   await refreshJobStatus(connection, jobId);
 }

@@ -2,7 +2,7 @@ import { measureJobPoint } from "../../dev/sampleData/measureJobPoint";
 import { createSamplePlannedJob, createSampleQuickJob } from "../../dev/sampleData/sampleJobs";
 import { createJobFixtures } from "../../test/support/jobFixtures";
 import { getOutcome } from "../domain/outcomes";
-import { redoJobPoint, startAttempt } from "./attempts";
+import { listAttempts, redoJobPoint, startAttempt } from "./attempts";
 import { getJobOverview } from "./jobLists";
 import { getJobPoint } from "./jobPoints";
 import { restoreSkippedJobPoints, skipJobPoints } from "./jobPointSkipping";
@@ -22,6 +22,18 @@ async function createRedonePoint(measuredValue) {
   const { jobPointId } = await fixtures.write(createSampleQuickJob, { targetMax: 60, values: measuredValue });
   await fixtures.write(redoJobPoint, jobPointId);
   return jobPointId;
+}
+
+async function recordFirstSample(jobPointId, value) {
+  const attempt = await fixtures.write(startAttempt, jobPointId);
+  await fixtures.write(saveCompletedRecording, {
+    attemptId: attempt.id,
+    stepId: "measurement",
+    channelId: "value",
+    source: "manual",
+    unit: "°C",
+    samples: [{ offsetMs: 0, value }],
+  });
 }
 
 describe("skipJobPoints", () => {
@@ -83,17 +95,33 @@ describe("skipJobPoints", () => {
     expect(await getPointOutcome(jobPointId)).toBe("fail");
   });
 
+  test("keeps a fail when the run after Redo is abandoned within the target", async () => {
+    const point = { parameters: { method: "timed" }, targetMax: 60, values: 62 };
+    const { jobPointId } = await fixtures.write(createSampleQuickJob, point);
+    await fixtures.write(redoJobPoint, jobPointId);
+    await recordFirstSample(jobPointId, 20);
+
+    await skipPoint(jobPointId);
+
+    expect(await getPointOutcome(jobPointId)).toBe("fail");
+  });
+
+  test("does not store the attempt that it ends as a pass", async () => {
+    const { jobPointId } = await fixtures.write(createSampleQuickJob, {
+      parameters: { method: "timed" },
+      targetMax: 60,
+    });
+    await recordFirstSample(jobPointId, 20);
+
+    await skipPoint(jobPointId);
+
+    const [{ evaluation }] = await fixtures.read(listAttempts, jobPointId);
+    expect(evaluation).toMatchObject({ result: "none", isIncomplete: true });
+  });
+
   test("keeps the fail of an unfinished attempt", async () => {
     const { jobPointId } = await fixtures.write(createSampleQuickJob, { targetMax: 60 });
-    const attempt = await fixtures.write(startAttempt, jobPointId);
-    await fixtures.write(saveCompletedRecording, {
-      attemptId: attempt.id,
-      stepId: "measurement",
-      channelId: "value",
-      source: "manual",
-      unit: "°C",
-      samples: [{ offsetMs: 0, value: 62 }],
-    });
+    await recordFirstSample(jobPointId, 62);
 
     await skipPoint(jobPointId);
 

@@ -1,5 +1,5 @@
 import { sortJobPoints } from "../domain/jobPointOrder";
-import { beginJobEdit, getEditableJob, refreshJobStatus } from "./jobLifeCycle";
+import { beginJobEdit, getEditableJob, getJobRow, refreshJobStatus } from "./jobLifeCycle";
 import { listBuildingPointCopies, storeTemplates } from "./jobPointCopies";
 import { getColumnName } from "./rowMapping";
 
@@ -36,14 +36,14 @@ async function updatePointCopies(connection, updates) {
   );
 }
 
-async function syncJobContent(connection, job, { customerId, copiesByPointId }) {
+async function syncJobContent(connection, job, { customerId, copiesByPointId, deletedPointIds }) {
   const updates = [];
   const removedIds = [];
   for (const jobPoint of await listUnmeasuredJobPoints(connection, job.id)) {
     const pointCopy = copiesByPointId.get(jobPoint.pointId);
     if (pointCopy && differsFromCopy(jobPoint, pointCopy)) {
       updates.push({ jobPointId: jobPoint.id, pointCopy });
-    } else if (!pointCopy && !jobPoint.isAnnotated) {
+    } else if (deletedPointIds.has(jobPoint.pointId) && !jobPoint.isAnnotated) {
       removedIds.push(jobPoint.id);
     }
   }
@@ -84,9 +84,10 @@ export async function refreshJobPointOrder(connection, jobId) {
 
 /**
  * Applies the building's current state to its unsigned jobs. Points without an attempt take the edits, and leave the
- * job when their point is archived, unless they have a skip reason, a photo or a note. Measured points keep their copy.
+ * job if their point is in the Set `deletedPointIds`, unless they have a skip reason, a photo or a note. A later sync
+ * never removes them, because the runner may have one open. Measured points keep their copy.
  */
-export async function syncOpenJobs(connection, buildingId) {
+export async function syncOpenJobs(connection, buildingId, deletedPointIds = new Set()) {
   const jobs = await connection.getAll(
     `SELECT id, customer_id FROM jobs
      WHERE building_id = ? AND status IN ('draft', 'in_progress', 'signing')
@@ -100,7 +101,13 @@ export async function syncOpenJobs(connection, buildingId) {
   const pointCopies = await listBuildingPointCopies(connection, buildingId);
   const copiesByPointId = new Map(pointCopies.map((pointCopy) => [pointCopy.pointId, pointCopy]));
   for (const job of jobs) {
-    await syncJobContent(connection, job, { customerId, copiesByPointId });
+    await syncJobContent(connection, job, { customerId, copiesByPointId, deletedPointIds });
     await refreshJobPointOrder(connection, job.id);
   }
+}
+
+/** Applies the edits of a job's building that the job did not follow while it was signed. */
+export async function syncJobBuilding(connection, jobId) {
+  const { buildingId } = await getJobRow(connection, jobId);
+  await syncOpenJobs(connection, buildingId);
 }

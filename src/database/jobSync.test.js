@@ -1,9 +1,11 @@
 import { createSampleCustomer } from "../../dev/sampleData/sampleBuildings";
 import { createSamplePlannedJob, measureSampleTaps } from "../../dev/sampleData/sampleJobs";
 import { createJobFixtures } from "../../test/support/jobFixtures";
+import { redoJobPoint } from "./attempts";
 import { saveBuilding } from "./buildings";
+import { addPointToJob } from "./jobPointAddition";
 import { getJobPoint, listJobPoints } from "./jobPoints";
-import { skipJobPoints } from "./jobPointSkipping";
+import { restoreSkippedJobPoints, skipJobPoints } from "./jobPointSkipping";
 import { getJob, startJobRevision } from "./jobs";
 import { saveNote } from "./notes";
 import { listSignatures } from "./signatures";
@@ -107,4 +109,27 @@ test("an edit of the building leaves a job's signatures in place", async () => {
   await fixtures.write(renameNode, getRoom(0), "Pantry");
 
   expect(await fixtures.read(listSignatures, job.jobId)).toHaveLength(1);
+});
+
+test.each([
+  ["restoreSkippedJobPoints", (connection, jobPointId) => restoreSkippedJobPoints(connection, [jobPointId])],
+  ["redoJobPoint", redoJobPoint],
+])("%s applies an edit made while the job was signed", async (_, restorePoint) => {
+  job = await fixtures.createSignedJob({ lockedUnits: ["Flat 1"] });
+  await fixtures.write(updatePoint, getPoint(0), POINT_EDIT);
+
+  await fixtures.write(restorePoint, job.jobPoints[0].id);
+
+  expect(await fixtures.read(getJobPoint, job.jobPoints[0].id)).toMatchObject(POINT_EDIT);
+});
+
+test("a point that was deleted while skipped and then restored survives the addition of another", async () => {
+  const { id, locationPath } = job.jobPoints[1];
+  await fixtures.write(skipJobPoints, [id], "Not present");
+  await fixtures.write(deleteItem, getPoint(1));
+  await fixtures.write(restoreSkippedJobPoints, [id]);
+
+  await fixtures.write(addPointToJob, job.jobId, { ...POINT_EDIT, locationPath });
+
+  expect((await fixtures.read(getJobPoint, id)).status).toBe("pending");
 });

@@ -6,7 +6,7 @@ import { purgeArchivedRecords } from "./archivedRecords";
 import { getTimestamp } from "./getTimestamp";
 import { beginJobEdit, getJobRow, reopenJob } from "./jobLifeCycle";
 import { refreshJobSearchText } from "./jobSearchText";
-import { syncOpenJobs } from "./jobSync";
+import { syncJobBuilding } from "./jobSync";
 
 async function getLabelsByJobId(connection, jobIds) {
   const rows = await connection.getAll(
@@ -56,8 +56,7 @@ export async function getJob(connection, jobId) {
 /** Reopens a finished job and applies the edits to its building that it did not follow while it was finished. */
 export async function startJobRevision(connection, jobId) {
   await reopenJob(connection, jobId);
-  const { buildingId } = await getJobRow(connection, jobId);
-  await syncOpenJobs(connection, buildingId);
+  await syncJobBuilding(connection, jobId);
 }
 
 /** Deletes the job with its data, its files, and the archived records that only it referred to. */
@@ -77,7 +76,8 @@ export async function attachCustomer(connection, jobId, customerId) {
   if (job.customerId === customerId) {
     return;
   }
-  if (!isJobFinished(job)) {
+  // A report that names a customer is refused, because it would reach the other customer's exports and mails.
+  if (!isJobFinished(job) || job.signedHeader.customer) {
     await beginJobEdit(connection, jobId);
   }
   await connection.updateRow("jobs", jobId, { customerId, updatedAt: getTimestamp() });

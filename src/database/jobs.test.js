@@ -1,3 +1,4 @@
+import { createFinishedQuickJob } from "../../dev/sampleData/sampleArchive";
 import { createSampleCustomer } from "../../dev/sampleData/sampleBuildings";
 import { createSamplePlannedJob, createSampleQuickJob } from "../../dev/sampleData/sampleJobs";
 import { createJobFixtures } from "../../test/support/jobFixtures";
@@ -76,6 +77,12 @@ describe("attachCustomer", () => {
       pdfPath,
       signedHeader: { customer: null },
     });
+  });
+
+  test("refuses a finished job whose report names another customer", async () => {
+    const jobId = await createFinishedQuickJob(fixtures, { customerId: await fixtures.write(createSampleCustomer) });
+
+    await expect(fixtures.write(attachCustomer, jobId, customerId)).rejects.toThrow("read-only");
   });
 
   test("refuses a planned job", async () => {

@@ -24,7 +24,7 @@ async function archiveRows(connection, buildingId, rows) {
   const nodeIds = rows.filter((row) => !isPoint(row)).map(({ id }) => id);
   await archiveRecords(connection, "measuring_points", pointIds);
   await archiveRecords(connection, "structure_nodes", nodeIds);
-  await syncOpenJobs(connection, buildingId);
+  await syncOpenJobs(connection, buildingId, new Set(pointIds));
 }
 
 /** Deletes a node or point with all that it contains. Whatever a job still refers to remains, archived. */
