@@ -1,9 +1,10 @@
 import { TEMPORARY_DIRECTORY } from "../domain/filePaths";
+import { assertFreeSpace } from "../domain/storageSpace";
 import { UserFacingError } from "../domain/UserFacingError";
 import { throwIfCancelled } from "../utils/cancellation";
 import { checkFileHeader } from "./checkFileHeader";
 import { createFileConnection } from "./createFileConnection";
-import { assertFreeSpace, createBackupError } from "./errors";
+import { createBackupError } from "./errors";
 import { listTableDefinitions, prepareFileContent } from "./prepareFileContent";
 
 const IMPORT_DIRECTORY = `${TEMPORARY_DIRECTORY}/import`;
@@ -23,7 +24,7 @@ export async function withBackupFile({ services, database }, { pickedFile, signa
     throw error instanceof UserFacingError ? error : createBackupError("damaged", error.message, { cause: error });
   }
 
-  await assertFreeSpace(fileStorage, pickedFile.byteCount * REQUIRED_SPACE_FACTOR);
+  await assertFreeSpace(fileStorage, pickedFile.byteCount * REQUIRED_SPACE_FACTOR, "backup:errors.noSpace");
   try {
     await pickedFile.copyTo(COPY_PATH);
     await checkFileHeader(fileStorage, COPY_PATH);

@@ -2,9 +2,9 @@ import { runTransaction } from "../database/connection";
 import { migrateDatabase } from "../database/migrations";
 import { getSettings } from "../database/settings";
 import { sanitizeFileName, TEMPORARY_DIRECTORY } from "../domain/filePaths";
+import { assertFreeSpace } from "../domain/storageSpace";
 import { throwIfCancelled } from "../utils/cancellation";
 import { createFileConnection } from "./createFileConnection";
-import { assertFreeSpace } from "./errors";
 import { APPLICATION_ID, BACKUP_TABLES, FILE_EXTENSION } from "./format";
 import { copyJobRows, listJobFilePaths } from "./jobRows";
 import { forEachPage, resolveScope } from "./scopes";
@@ -68,7 +68,7 @@ export function writeBackup({ services, database }, { scope = {}, name, signal, 
     const content = await resolveScope(source, scope);
     const files = await listExistingFiles(source, fileStorage, content, signal);
     await fileStorage.remove(OUTPUT_DIRECTORY);
-    await assertFreeSpace(fileStorage, await estimateByteCount(source, files));
+    await assertFreeSpace(fileStorage, await estimateByteCount(source, files), "backup:errors.noSpace");
 
     const sqliteDatabase = await backupFiles.createDatabaseFile(outputPath);
     const target = createFileConnection(sqliteDatabase, signal);
