@@ -1,5 +1,5 @@
 import { useMemo, useState } from "react";
-import { flattenStructure, getVisibleRows } from "../../../domain/structureTree";
+import { getVisibleRows } from "../../../domain/structureTree";
 import { useOptimisticOrder } from "./useOptimisticOrder";
 
 const MAX_INITIALLY_EXPANDED_ROW_COUNT = 20;
