@@ -2,7 +2,7 @@ import { getChannel } from "../procedures/templates";
 import { resolveAttemptProcedure } from "./attempts";
 import { getEditableJob } from "./jobLifeCycle";
 import { getJobPoint } from "./jobPoints";
-import { listChartPoints } from "./samples";
+import { getChartSeries } from "./samples";
 
 /**
  * Returns the timed runs with samples, of a job's finished attempts, that have no chart image yet.
@@ -29,7 +29,7 @@ export async function getChartData(connection, { id, jobPointId, parameters, ste
     stepId,
     channel: getChannel(jobPoint.template, channelId),
     isManual: source === "manual",
-    series: { points: await listChartPoints(connection, id), gaps },
+    series: { ...(await getChartSeries(connection, id)), gaps },
   };
 }
 

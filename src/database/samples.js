@@ -1,4 +1,5 @@
 import { decimateSamples } from "../domain/decimation";
+import { calculateInitialValue } from "../procedures/sourceTracker";
 
 /** Returns the `{ offsetMs, value }` of a recording in ascending order. */
 export function listSamples(connection, recordingId) {
@@ -14,7 +15,8 @@ export function insertSamples(connection, recordingId, samples) {
   );
 }
 
-/** Returns the samples that a chart draws. */
-export async function listChartPoints(connection, recordingId) {
-  return decimateSamples(await listSamples(connection, recordingId));
+/** Returns the `points` that a chart draws, with the `initialValue` of all samples. */
+export async function getChartSeries(connection, recordingId) {
+  const samples = await listSamples(connection, recordingId);
+  return { points: decimateSamples(samples), initialValue: calculateInitialValue(samples) };
 }

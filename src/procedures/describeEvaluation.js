@@ -1,6 +1,6 @@
 import { findDecidingFinding, findHeadlineFinding } from "../domain/evaluation";
 import { describeFinding, describeValueName } from "./describeFinding";
-import { allowsNoDrop, describeLimit, prefixLabel } from "./describeLimit";
+import { describeCriterionPhrase, describeLimit, prefixLabel } from "./describeLimit";
 import { resolveProcedure } from "./resolveProcedure";
 
 function removeDuplicates(texts) {
@@ -30,11 +30,7 @@ function describeCriterionLimit(criterion, localizer) {
   if (criterion.hasUnknownLimit) {
     return localizer.localizeText(criterion.limitText);
   }
-  const phrase = localizer.t(`results:criterion.${allowsNoDrop(criterion) ? "noDrop" : criterion.statistic}`, {
-    limit: describeLimit(criterion, localizer),
-    offset: criterion.offsetSec && localizer.formatDuration(criterion.offsetSec),
-  });
-  const text = prefixLabel(criterion.label, phrase, localizer);
+  const text = prefixLabel(criterion.label, describeCriterionPhrase(criterion, localizer), localizer);
   return text[0].toUpperCase() + text.slice(1);
 }
 

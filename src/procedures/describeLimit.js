@@ -17,7 +17,7 @@ export function formatBounds({ min, max, unit, decimalCount }, localizer) {
   return { min: formatBound(min), max: formatBound(max), unit };
 }
 
-export function allowsNoDrop({ statistic, limit }) {
+function allowsNoDrop({ statistic, limit }) {
   return statistic === "drop" && limit.max === 0;
 }
 
@@ -29,6 +29,14 @@ function translateLimit(keyPrefix, criterion, localizer) {
 /** Returns a phrase such as "at least 55.0 °C" for a criterion or finding. */
 export function describeLimit(criterion, localizer) {
   return translateLimit("results:limit", criterion, localizer);
+}
+
+/** Returns a phrase such as "at least 55.0 °C after 30 s" for a criterion. */
+export function describeCriterionPhrase(criterion, localizer) {
+  return localizer.t(`results:criterion.${allowsNoDrop(criterion) ? "noDrop" : criterion.statistic}`, {
+    limit: describeLimit(criterion, localizer),
+    offset: criterion.offsetSec && localizer.formatDuration(criterion.offsetSec),
+  });
 }
 
 /** Returns a sentence such as "At least 55.0 °C is required." for a criterion or finding. */

@@ -1,11 +1,17 @@
 import { createDropTracker } from "../domain/pressureDrop";
-import { createStatisticsTracker } from "../domain/statistics";
+import { calculateStatistics, createStatisticsTracker } from "../domain/statistics";
 
 /** A sensor's initial and lowest pressure are means over this time. */
 export const DROP_WINDOW_MS = 5000;
 
 /** `valueAtOffset` is the last sample in this time up to its offset. */
 export const OFFSET_WINDOW_MS = 3000;
+
+/** Returns the `initialValue` of `samples`, or null if there are none, without reading past the first window. */
+export function calculateInitialValue(samples) {
+  const endIndex = samples.findIndex(({ offsetMs }) => offsetMs - samples[0].offsetMs >= DROP_WINDOW_MS);
+  return calculateStatistics(endIndex === -1 ? samples : samples.slice(0, endIndex))?.mean ?? null;
+}
 
 function createOffsetTracker(targetOffsetMs) {
   let latestValue = null;

@@ -25,11 +25,15 @@ export function getLimitBand(procedure, stepId, channelId) {
   return criterion?.limit ?? null;
 }
 
+export function findStepCriterion(procedure, stepId, statistic) {
+  return procedure.criteria.find(
+    (criterion) => criterion.statistic === statistic && criterion.sources[0].stepId === stepId,
+  );
+}
+
 /** Returns `{ value, limit }` if a pressure hold that starts at `value` cannot pass, otherwise null. */
 export function checkStartPressure(procedure, stepId, value) {
-  const limit = procedure.criteria.find(
-    ({ statistic, sources: [source] }) => statistic === "initialValue" && source.stepId === stepId,
-  )?.limit;
+  const limit = findStepCriterion(procedure, stepId, "initialValue")?.limit;
   return limit && !isWithinLimit(value, limit) ? { value, limit } : null;
 }
 

@@ -1,5 +1,6 @@
 import { createDecimator } from "../domain/decimation";
 import { createStatisticsTracker } from "../domain/statistics";
+import { calculateInitialValue } from "../procedures/sourceTracker";
 
 /**
  * Turns the readings of one channel into samples and gaps, continuing those of `recording`. Each interval logs one
@@ -67,9 +68,14 @@ export function createChannelLog(recording, { onSample }) {
     unloggedReading = null;
   }
 
-  /** Returns `{ points, gaps, statistics }`, which keeps its identity until a sample or gap is added. */
+  /** Returns `{ points, gaps, statistics, initialValue }`, the same object until a sample or gap is added. */
   function getSeries() {
-    series ??= { points: decimator.getPoints(), gaps, statistics: statisticsTracker.getStatistics() };
+    series ??= {
+      points: decimator.getPoints(),
+      gaps,
+      statistics: statisticsTracker.getStatistics(),
+      initialValue: calculateInitialValue(samples),
+    };
     return series;
   }
 

@@ -11,7 +11,7 @@ import { createRunWriter } from "./createRunWriter";
 const FLUSH_INTERVAL_MS = 2000;
 
 const OPEN_STATUSES = ["running", "reconnecting", "lost", "interrupted"];
-const EMPTY_SERIES = { points: [], gaps: [], statistics: null };
+const EMPTY_SERIES = { points: [], gaps: [], statistics: null, initialValue: null };
 
 /**
  * @typedef {object} RecorderState
@@ -21,7 +21,7 @@ const EMPTY_SERIES = { points: [], gaps: [], statistics: null };
  * @property {number} interruptedDurationMs The time without readings that led to "interrupted".
  * @property {number} remainingSec
  * @property {number} sampleCount
- * @property {Object<string, { points: object[], gaps: object[], statistics: object | null }>} series By channel id.
+ * @property {Object<string, object>} series By channel id, the `{ points, gaps, statistics, initialValue }` so far.
  * @property {object | null} figure See createFigureTracker.
  * @property {object | null} device The only device whose readings the run accepts.
  * @property {boolean} isFlushFailing

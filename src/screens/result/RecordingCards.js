@@ -6,7 +6,7 @@ import { IconTile } from "../../components/IconTile";
 import { ListCard } from "../../components/ListCard";
 import { ListRow } from "../../components/ListRow";
 import { QueryView } from "../../components/QueryView";
-import { listChartPoints } from "../../database/samples";
+import { getChartSeries } from "../../database/samples";
 import { joinParts } from "../../domain/text";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { getStep } from "../../procedures/resolveProcedure";
@@ -24,7 +24,7 @@ const STATIC_QUERY = { staleTime: "static" };
 
 function StoredChart({ procedure, recording, channel }) {
   const localizer = useLocalizer();
-  const query = useDatabaseQuery(listChartPoints, [recording.id], STATIC_QUERY);
+  const query = useDatabaseQuery(getChartSeries, [recording.id], STATIC_QUERY);
 
   if (query.isPending) {
     return <View style={{ height: CHART_HEIGHT_PT }} />;
@@ -32,7 +32,7 @@ function StoredChart({ procedure, recording, channel }) {
   if (query.isError) {
     return <QueryView query={query} />;
   }
-  const coverageText = describeCoverage(recording, query.data.at(-1), localizer);
+  const coverageText = describeCoverage(recording, query.data.points.at(-1), localizer);
 
   return (
     <>
@@ -40,7 +40,7 @@ function StoredChart({ procedure, recording, channel }) {
         procedure={procedure}
         stepId={recording.stepId}
         channel={channel}
-        series={{ points: query.data, gaps: recording.gaps }}
+        series={{ ...query.data, gaps: recording.gaps }}
         isManual={recording.source === "manual"}
         height={CHART_HEIGHT_PT}
       />

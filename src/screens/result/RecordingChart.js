@@ -2,18 +2,17 @@ import { useState } from "react";
 import { View } from "react-native";
 import { MeasurementChart } from "../../components/chart/MeasurementChart";
 import { useLocalizer } from "../../locales/useLocalizer";
-import { describeLimitBand } from "../../procedures/describeStep";
+import { getChartBand } from "../../procedures/chartBand";
 import { getStep } from "../../procedures/resolveProcedure";
-import { getLimitBand } from "../../procedures/stepLimits";
 import { QUANTITY_STYLES } from "../../theme/tokens";
 
 // Below this size the axes leave no room for the series.
 const MIN_SIZE_PT = 64;
 
-/** The chart of one channel of a timed step at a given `width` and `height`. `series` is `{ points, gaps }`. */
+/** The chart of one channel of a timed step at `width` × `height`. `series` is `{ points, gaps, initialValue }`. */
 export function FixedRecordingChart({ procedure, stepId, channel, series, ...chartProps }) {
   const localizer = useLocalizer();
-  const limit = getLimitBand(procedure, stepId, channel.id);
+  const band = getChartBand({ procedure, stepId, channelId: channel.id, initialValue: series.initialValue }, localizer);
 
   return (
     <MeasurementChart
@@ -21,8 +20,8 @@ export function FixedRecordingChart({ procedure, stepId, channel, series, ...cha
       gaps={series.gaps}
       durationMs={getStep(procedure, stepId).durationSec * 1000}
       decimalCount={channel.decimalCount}
-      limit={limit}
-      limitLabel={limit && describeLimitBand(limit, localizer)}
+      limit={band.limit}
+      limitLabel={band.limitLabel}
       gapLabel={localizer.t("pointResult:chart.gap")}
       color={QUANTITY_STYLES[procedure.template.quantity].color}
       formatNumber={localizer.formatNumber}

@@ -1,0 +1,24 @@
+import { createProcedure, createSamples } from "../../test/support/procedureAttempts";
+import { createLocalizer } from "../locales/localizer";
+import { getChartBand } from "./chartBand";
+import { calculateInitialValue } from "./sourceTracker";
+
+const localizer = createLocalizer({ locale: "en-GB" });
+
+test.each([
+  ["gas-tightness", "test", 160, 159.95, "no pressure drop"],
+  ["underfloor-leak", "test", 5, 4.795, "a drop of at most 0.20 bar"],
+  ["gas-tightness", "test", 140, 150, "at least 150.0 hPa"],
+  ["gas-tightness", "test", null, 150, "at least 150.0 hPa"],
+  ["gas-tightness", "stabilisation", 160, 150, "at least 150.0 hPa"],
+])("the band of %s step %s with initialValue %p starts at %p", (templateId, stepId, initialValue, min, limitLabel) => {
+  const procedure = createProcedure(templateId);
+
+  const band = getChartBand({ procedure, stepId, channelId: "pressure", initialValue }, localizer);
+
+  expect(band).toMatchObject({ limit: { min, max: null }, limitLabel });
+});
+
+test("the initial value of a series is the mean of its first 5 s", () => {
+  expect(calculateInitialValue(createSamples(0, 60, (offsetSec) => 160 - offsetSec))).toBe(158);
+});
