@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { Badge } from "../../../components/Badge";
+import { useAnnouncement } from "../../../components/useAnnouncement";
 import { parseDecimal } from "../../../domain/decimals";
 import { getPlausibleRange } from "../../../domain/measurands";
 import { useLocalizer } from "../../../locales/useLocalizer";

@@ -71,7 +71,7 @@ export function ManualValueStep() {
     <StepLayout hasKeypad controls={controls} actions={submitButton}>
       <View className="grow justify-center gap-2">
         <ManualReading reading={reading} />
-        {!isRunOpen(state) && <StepText variant="caption" className="text-center" />}
+        {!isRunOpen(state) && !state.manualError && <StepText variant="caption" className="text-center" />}
       </View>
     </StepLayout>
   );

@@ -16,7 +16,7 @@ export function PreviousStepButton() {
     <IconButton
       icon="arrow-undo-outline"
       label={t("step.previous")}
-      className="h-auto min-h-14 w-14 rounded-control bg-primary/10"
+      className="h-14 w-14 rounded-control bg-primary/10"
       onPress={run}
     />
   );

@@ -8,7 +8,7 @@ function BluetoothStrip(stripProps) {
   const navigation = useNavigation();
   const openSensorScreen = () => navigation.navigate("Sensor", { returnOnConnect: true });
 
-  return <HintStrip icon="bluetooth" tone="warning" aria-live="assertive" onPress={openSensorScreen} {...stripProps} />;
+  return <HintStrip icon="bluetooth" tone="warning" isAnnounced onPress={openSensorScreen} {...stripProps} />;
 }
 
 /** Reports a lost connection outside a run. */
@@ -38,7 +38,7 @@ export function RunNotices({ hasRunDevice }) {
       )}
       {(isFlushFailing || status === "saveFailed") && (
         <HintStrip
-          role="alert"
+          isAnnounced
           icon="warning"
           tone="fail"
           text={t("run.unsaved.title")}
