@@ -7,10 +7,21 @@ import { useLocalizer } from "../../locales/useLocalizer";
 import { describePointCount } from "../jobs/describeJob";
 import { JobBadge } from "../jobs/JobBadge";
 
-function describeReport(job, localizer) {
+/** Where both texts do not fit in one line, the second wraps as a whole. */
+function ReportDetails({ job }) {
+  const localizer = useLocalizer();
   const site = job.mode === "quick" && (job.location ?? job.customerName);
-  const date = localizer.formatDate(job.finishedAt, "dayMonth");
-  return joinParts([job.reportNumber, date, site || describePointCount(job.outcomeCounts, localizer)]);
+
+  return (
+    <View className="flex-row flex-wrap justify-between gap-x-2.5">
+      <AppText variant="caption">
+        {joinParts([job.reportNumber, localizer.formatDate(job.finishedAt, "dayMonth")])}
+      </AppText>
+      <AppText variant="caption" numberOfLines={1} className="shrink">
+        {site || describePointCount(job.outcomeCounts, localizer)}
+      </AppText>
+    </View>
+  );
 }
 
 export function ArchiveRow({ job, isSelected, onToggle, onPress }) {
@@ -36,9 +47,7 @@ export function ArchiveRow({ job, isSelected, onToggle, onPress }) {
           </AppText>
           <JobBadge job={job} />
         </View>
-        <AppText variant="caption" numberOfLines={2}>
-          {describeReport(job, localizer)}
-        </AppText>
+        <ReportDetails job={job} />
       </Touchable>
     </View>
   );
