@@ -6,6 +6,7 @@ import { mergeClasses } from "../../utils/mergeClasses";
 import { AppText } from "../AppText";
 import { EntranceView } from "../EntranceView";
 import { IconTile } from "../IconTile";
+import { useAnnouncement } from "../useAnnouncement";
 import { useHardwareBack } from "../useHardwareBack";
 import { DialogScrollView } from "./DialogScrollView";
 
@@ -47,6 +48,7 @@ export function Dialog({ onDismiss, hasList = false, footer, children, ...header
   // On a small phone the keyboard leaves no space for both the header and the results of a search.
   const hasHeader = !(hasList && isKeyboardVisible);
   useHardwareBack(onDismiss);
+  useAnnouncement(headerProps.title);
 
   const content = (
     <View className={mergeClasses("gap-2.5 p-3.5", hasList && "flex-1", footer && "pb-0")}>
