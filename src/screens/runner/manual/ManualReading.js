@@ -28,6 +28,7 @@ function ErrorBadge({ error, text, channel: { measurand, unit } }) {
     min: formatNumber(min),
     max: formatMeasurement(max, { unit }),
   });
+  useAnnouncement(label);
 
   return (
     <View accessible role="alert" className="items-center">
