@@ -1,6 +1,6 @@
 import { beginJobEdit, refreshJobStatus } from "./jobLifeCycle";
-import { createPointCopy, insertJobPoints, listBuildingPointCopies } from "./jobPointCopies";
-import { refreshJobPointOrder } from "./jobSync";
+import { createPointCopy, insertJobPoints, listBranchPointCopies } from "./jobPointCopies";
+import { refreshJobPointOrder, syncJobBuilding } from "./jobSync";
 import { saveNote } from "./notes";
 import { addDrafts } from "./structureEdits";
 
@@ -9,8 +9,8 @@ async function addBuildingPoint(connection, buildingId, { locationPath, roomName
   const pointDraft = { ...point, kind: "point" };
   const draft = roomName ? { kind: "room", name: roomName, children: [pointDraft] } : pointDraft;
   const [itemId] = await addDrafts(connection, { buildingId, parentId }, [draft]);
-  const pointCopies = await listBuildingPointCopies(connection, buildingId);
-  return pointCopies.find((pointCopy) => [pointCopy.pointId, pointCopy.locationPath.at(-1)?.id].includes(itemId));
+  const [pointCopy] = await listBranchPointCopies(connection, itemId);
+  return pointCopy;
 }
 
 function createAdHocPoint(connection, { locationPath, roomName, ...point }) {
@@ -23,7 +23,10 @@ function createAdHocPoint(connection, { locationPath, roomName, ...point }) {
  * planned job the building gains the room and the point too.
  */
 export async function addPointToJob(connection, jobId, point) {
-  const { buildingId } = await beginJobEdit(connection, jobId);
+  const { buildingId, status } = await beginJobEdit(connection, jobId);
+  if (status === "signing") {
+    await syncJobBuilding(connection, jobId);
+  }
   const pointCopy = buildingId
     ? await addBuildingPoint(connection, buildingId, point)
     : createAdHocPoint(connection, point);

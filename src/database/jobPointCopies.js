@@ -1,6 +1,6 @@
 import { listPointsInTreeOrder } from "../domain/structureTree";
 import { getMainChannel, getTemplate } from "../procedures/templates";
-import { getStructure } from "./structure";
+import { getBranchStructure, getStructure } from "./structure";
 
 /** Returns the fields that a job point copies, so that later edits and app updates cannot change what was measured. */
 export function createPointCopy({
@@ -27,10 +27,18 @@ export function createPointCopy({
   };
 }
 
+function createPointCopies(structure) {
+  return listPointsInTreeOrder(structure).map((point) => createPointCopy({ ...point, pointId: point.id }));
+}
+
 /** Returns a copy of each of the building's points that is not archived, in tree order. */
 export async function listBuildingPointCopies(connection, buildingId) {
-  const points = listPointsInTreeOrder(await getStructure(connection, buildingId));
-  return points.map((point) => createPointCopy({ ...point, pointId: point.id }));
+  return createPointCopies(await getStructure(connection, buildingId));
+}
+
+/** Returns those of `listBuildingPointCopies` that are at or below the node or point `itemId`. */
+export async function listBranchPointCopies(connection, itemId) {
+  return createPointCopies(await getBranchStructure(connection, itemId));
 }
 
 /** Stores the JSON of each template version that `pointCopies` refer to, unless it is stored already. */

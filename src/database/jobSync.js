@@ -1,17 +1,20 @@
 import { sortJobPoints } from "../domain/jobPointOrder";
 import { beginJobEdit, getEditableJob, getJobRow, refreshJobStatus } from "./jobLifeCycle";
-import { listBuildingPointCopies, storeTemplates } from "./jobPointCopies";
+import { listBranchPointCopies, listBuildingPointCopies, storeTemplates } from "./jobPointCopies";
 import { getColumnName } from "./rowMapping";
+import { SIBLING_ORDER } from "./structure";
 
-function listUnmeasuredJobPoints(connection, jobId) {
+// The unary plus keeps SQLite on the index of point_id, so that it does not read every point of the job.
+function listUnmeasuredJobPoints(connection, jobId, pointIds) {
   return connection.getAll(
     `SELECT *,
        status = 'skipped'
          OR EXISTS (SELECT 1 FROM photos WHERE job_point_id = job_points.id)
          OR EXISTS (SELECT 1 FROM notes WHERE job_point_id = job_points.id) AS is_annotated
      FROM job_points
-     WHERE job_id = ? AND NOT EXISTS (SELECT 1 FROM attempts WHERE job_point_id = job_points.id)`,
-    [jobId],
+     WHERE +job_id = ? AND point_id IN (SELECT value FROM json_each(?))
+       AND NOT EXISTS (SELECT 1 FROM attempts WHERE job_point_id = job_points.id)`,
+    [jobId, pointIds],
   );
 }
 
@@ -36,10 +39,12 @@ async function updatePointCopies(connection, updates) {
   );
 }
 
-async function syncJobContent(connection, job, { customerId, copiesByPointId, deletedPointIds }) {
+async function syncJobContent(connection, job, pointCopies, deletedPointIds = new Set()) {
+  const copiesByPointId = new Map(pointCopies.map((pointCopy) => [pointCopy.pointId, pointCopy]));
+  const pointIds = [...copiesByPointId.keys(), ...deletedPointIds];
   const updates = [];
   const removedIds = [];
-  for (const jobPoint of await listUnmeasuredJobPoints(connection, job.id)) {
+  for (const jobPoint of await listUnmeasuredJobPoints(connection, job.id, pointIds)) {
     const pointCopy = copiesByPointId.get(jobPoint.pointId);
     if (pointCopy && differsFromCopy(jobPoint, pointCopy)) {
       updates.push({ jobPointId: jobPoint.id, pointCopy });
@@ -47,18 +52,18 @@ async function syncJobContent(connection, job, { customerId, copiesByPointId, de
       removedIds.push(jobPoint.id);
     }
   }
-  if (updates.length === 0 && removedIds.length === 0 && job.customerId === customerId) {
+  if (updates.length === 0 && removedIds.length === 0 && job.customerId === job.buildingCustomerId) {
     return;
   }
   await beginJobEdit(connection, job.id);
-  await connection.updateRow("jobs", job.id, { customerId });
+  await connection.updateRow("jobs", job.id, { customerId: job.buildingCustomerId });
   await updatePointCopies(connection, updates);
   await connection.run("DELETE FROM job_points WHERE id IN (SELECT value FROM json_each(?))", [removedIds]);
   await refreshJobStatus(connection, job.id);
 }
 
 async function listIdsInSiblingOrder(connection, tableName, buildingId) {
-  const rows = await connection.getAll(`SELECT id FROM ${tableName} WHERE building_id = ? ORDER BY sort_index, id`, [
+  const rows = await connection.getAll(`SELECT id FROM ${tableName} WHERE building_id = ? ${SIBLING_ORDER}`, [
     buildingId,
   ]);
   return rows.map((row) => row.id);
@@ -82,26 +87,38 @@ export async function refreshJobPointOrder(connection, jobId) {
   );
 }
 
+function listUnsignedJobs(connection, buildingId) {
+  return connection.getAll(
+    `SELECT jobs.id, jobs.customer_id, buildings.customer_id AS building_customer_id
+     FROM jobs JOIN buildings ON buildings.id = building_id
+     WHERE building_id = ? AND status IN ('draft', 'in_progress', 'signing')
+       AND NOT EXISTS (SELECT 1 FROM signatures WHERE job_id = jobs.id)`,
+    [buildingId],
+  );
+}
+
 /**
  * Applies the building's current state to its unsigned jobs. Points without an attempt take the edits, and leave the
  * job if their point is in the Set `deletedPointIds`, unless they have a skip reason, a photo or a note. A later sync
  * never removes them, because the runner may have one open. Measured points keep their copy.
  */
-export async function syncOpenJobs(connection, buildingId, deletedPointIds = new Set()) {
-  const jobs = await connection.getAll(
-    `SELECT id, customer_id FROM jobs
-     WHERE building_id = ? AND status IN ('draft', 'in_progress', 'signing')
-       AND NOT EXISTS (SELECT 1 FROM signatures WHERE job_id = jobs.id)`,
-    [buildingId],
-  );
-  if (jobs.length === 0) {
-    return;
+export async function syncOpenJobs(connection, buildingId, deletedPointIds) {
+  for (const job of await listUnsignedJobs(connection, buildingId)) {
+    await syncJobContent(connection, job, await listBuildingPointCopies(connection, buildingId), deletedPointIds);
+    await refreshJobPointOrder(connection, job.id);
   }
-  const { customerId } = await connection.getFirst("SELECT customer_id FROM buildings WHERE id = ?", [buildingId]);
-  const pointCopies = await listBuildingPointCopies(connection, buildingId);
-  const copiesByPointId = new Map(pointCopies.map((pointCopy) => [pointCopy.pointId, pointCopy]));
-  for (const job of jobs) {
-    await syncJobContent(connection, job, { customerId, copiesByPointId, deletedPointIds });
+}
+
+/** The part of `syncOpenJobs` that an edit of the node or point `itemId` requires. It reads only that branch. */
+export async function syncEditedItem(connection, buildingId, itemId) {
+  for (const job of await listUnsignedJobs(connection, buildingId)) {
+    await syncJobContent(connection, job, await listBranchPointCopies(connection, itemId));
+  }
+}
+
+/** The part of `syncOpenJobs` that a new order of the building's nodes or points requires. */
+export async function syncItemOrder(connection, buildingId) {
+  for (const job of await listUnsignedJobs(connection, buildingId)) {
     await refreshJobPointOrder(connection, job.id);
   }
 }

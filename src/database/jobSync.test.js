@@ -62,6 +62,15 @@ test("a renamed room changes only in the pending points", async () => {
   expect(await listRoomNames()).toEqual(["Kitchen", "Pantry", "Bathroom", "Bathroom"]);
 });
 
+test("a renamed floor changes in the pending points of all its rooms", async () => {
+  const [floor] = job.jobPoints[0].locationPath;
+
+  await fixtures.write(renameNode, { id: floor.id, buildingId: job.buildingId }, "Attic");
+
+  const jobPoints = await fixtures.read(listJobPoints, job.jobId);
+  expect(jobPoints.map((jobPoint) => jobPoint.locationPath[0].name)).toEqual(["1st floor", "Attic", "Attic", "Attic"]);
+});
+
 test("a deleted room keeps only its measured point, at the same position", async () => {
   await fixtures.write(deleteItem, getRoom(0));
 
@@ -119,6 +128,15 @@ test.each([
   await fixtures.write(updatePoint, getPoint(0), POINT_EDIT);
 
   await fixtures.write(restorePoint, job.jobPoints[0].id);
+
+  expect(await fixtures.read(getJobPoint, job.jobPoints[0].id)).toMatchObject(POINT_EDIT);
+});
+
+test("adding a point applies an edit made while the job was signed", async () => {
+  job = await fixtures.createSignedJob({ lockedUnits: ["Flat 1"] });
+  await fixtures.write(updatePoint, getPoint(0), POINT_EDIT);
+
+  await fixtures.write(addPointToJob, job.jobId, { name: "Riser", templateId: "hot-tap", locationPath: [] });
 
   expect(await fixtures.read(getJobPoint, job.jobPoints[0].id)).toMatchObject(POINT_EDIT);
 });

@@ -2,15 +2,34 @@ import { getSizeError } from "../domain/structureLimits";
 import { countItemsByKind, flattenStructure, getChildKinds } from "../domain/structureTree";
 import { UserFacingError } from "../domain/UserFacingError";
 
+// Merging a backup can give two siblings the same sort_index.
+export const SIBLING_ORDER = "ORDER BY sort_index, id";
+
 /** Returns `{ nodes, points }` without archived records, each sorted by `sortIndex`. */
 export async function getStructure(connection, buildingId) {
-  // Merging a backup can give two siblings the same sort_index.
   const listRecords = (tableName) =>
-    connection.getAll(`SELECT * FROM ${tableName} WHERE building_id = ? AND is_archived = 0 ORDER BY sort_index, id`, [
+    connection.getAll(`SELECT * FROM ${tableName} WHERE building_id = ? AND is_archived = 0 ${SIBLING_ORDER}`, [
       buildingId,
     ]);
 
   return { nodes: await listRecords("structure_nodes"), points: await listRecords("measuring_points") };
+}
+
+/** Returns the part of `getStructure` that holds the points at or below the node or point `itemId`, and their ancestors. */
+export async function getBranchStructure(connection, itemId) {
+  const points = await connection.getAll(
+    `WITH RECURSIVE subtree (id) AS (
+       SELECT ? UNION SELECT structure_nodes.id FROM structure_nodes JOIN subtree ON parent_id = subtree.id)
+     SELECT * FROM measuring_points WHERE (id = ? OR node_id IN subtree) AND is_archived = 0 ${SIBLING_ORDER}`,
+    [itemId, itemId],
+  );
+  const nodes = await connection.getAll(
+    `WITH RECURSIVE ancestors (id) AS (
+       SELECT value FROM json_each(?) UNION SELECT parent_id FROM structure_nodes JOIN ancestors USING (id))
+     SELECT * FROM structure_nodes WHERE id IN ancestors AND is_archived = 0 ${SIBLING_ORDER}`,
+    [points.map((point) => point.nodeId)],
+  );
+  return { nodes, points };
 }
 
 export async function listStructureRows(connection, buildingId) {

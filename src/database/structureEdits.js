@@ -1,7 +1,7 @@
 import { countItemsByKind, isPoint } from "../domain/structureTree";
 import { getMainChannel, getTemplate, hasOwnLimits } from "../procedures/templates";
 import { getTimestamp } from "./getTimestamp";
-import { syncOpenJobs } from "./jobSync";
+import { syncEditedItem } from "./jobSync";
 import { assertCapacity, assertValidParent } from "./structure";
 
 /**
@@ -54,7 +54,6 @@ export async function addDrafts(connection, { buildingId, parentId = null }, dra
   const items = flattenDrafts(drafts, { parentId, firstSortIndex }, connection.createId);
   await assertCapacity(connection, buildingId, countItemsByKind(items));
   await insertItems(connection, buildingId, items);
-  await syncOpenJobs(connection, buildingId);
   return items.filter((item) => item.parentId === parentId).map((item) => item.id);
 }
 
@@ -70,10 +69,10 @@ export async function addPoint(connection, { buildingId, nodeId, ...values }) {
 
 export async function renameNode(connection, { id, buildingId }, name) {
   await connection.updateRow("structure_nodes", id, { name, updatedAt: getTimestamp() });
-  await syncOpenJobs(connection, buildingId);
+  await syncEditedItem(connection, buildingId, id);
 }
 
 export async function updatePoint(connection, { id, buildingId }, values) {
   await connection.updateRow("measuring_points", id, { ...getPointFields(values), updatedAt: getTimestamp() });
-  await syncOpenJobs(connection, buildingId);
+  await syncEditedItem(connection, buildingId, id);
 }

@@ -1,6 +1,6 @@
 import { isPoint } from "../domain/structureTree";
 import { getTimestamp } from "./getTimestamp";
-import { syncOpenJobs } from "./jobSync";
+import { syncEditedItem, syncItemOrder } from "./jobSync";
 import { assertValidParent } from "./structure";
 import { getNextSortIndex } from "./structureEdits";
 
@@ -15,7 +15,7 @@ export async function reorderSiblings(connection, row, orderedIds) {
      FROM json_each(?) AS ordered WHERE siblings.id = ordered.value`,
     [getTimestamp(), orderedIds],
   );
-  await syncOpenJobs(connection, row.buildingId);
+  await syncItemOrder(connection, row.buildingId);
 }
 
 /** Makes the StructureRow `row` the last child of the node `parentId`, or of the building if that is null. */
@@ -27,5 +27,6 @@ export async function moveItem(connection, row, parentId) {
     sortIndex: await getNextSortIndex(connection, target),
     updatedAt: getTimestamp(),
   });
-  await syncOpenJobs(connection, row.buildingId);
+  await syncEditedItem(connection, row.buildingId, row.id);
+  await syncItemOrder(connection, row.buildingId);
 }
