@@ -1,5 +1,5 @@
 import { createSampleBuilding } from "../../dev/sampleData/sampleBuildings";
-import { completeJob, getInstallationState, transferData } from "../../test/support/backupTools";
+import { completeJob, transferData } from "../../test/support/backupTools";
 import { createTestEnvironment } from "../../test/support/createTestEnvironment";
 import { getBuilding } from "../database/buildings";
 import { getCustomer, saveCustomer } from "../database/customers";

@@ -1,23 +1,36 @@
 /**
  * Wraps `services` so that `failWriteAt(writeIndex)` makes one later write fail: a statement, a transaction command or
- * a file operation, counted from 0. `failWriteAt(null)` withdraws a fault that has not occurred.
+ * a file operation, counted from 0. `failWriteAt(null)` withdraws a fault that has not occurred. With `isKill`, every
+ * write and removal after it fails too, as in a process that no longer runs.
  */
 export function withWriteFaults(services) {
-  const { fileStorage, printService } = services;
-  let remainingWriteCount = null;
+  const { backupFiles, fileStorage, printService } = services;
+  let pendingFault = null;
+  let faultCount = 0;
+  let isKilled = false;
 
-  function addFault(operation) {
+  function addKillFault(operation) {
     return async (...parameters) => {
-      if (remainingWriteCount !== null && remainingWriteCount-- === 0) {
-        remainingWriteCount = null;
-        throw new Error("Injected write failure");
+      if (isKilled) {
+        throw new Error("Injected kill");
       }
       return operation(...parameters);
     };
   }
 
-  async function openDatabase() {
-    const sqliteDatabase = await services.openDatabase();
+  function addFault(operation) {
+    return addKillFault((...parameters) => {
+      if (pendingFault && pendingFault.remainingWriteCount-- === 0) {
+        isKilled = pendingFault.isKill;
+        pendingFault = null;
+        faultCount++;
+        throw new Error("Injected write failure");
+      }
+      return operation(...parameters);
+    });
+  }
+
+  function addDatabaseFaults(sqliteDatabase) {
     const { runAsync, execAsync } = sqliteDatabase;
     // SQLite's ROLLBACK fails only if no transaction is active any more.
     const executeScript = (sql) => (sql === "ROLLBACK" ? execAsync(sql) : addFault(execAsync)(sql));
@@ -32,7 +45,11 @@ export function withWriteFaults(services) {
   return {
     services: {
       ...services,
-      openDatabase,
+      openDatabase: async () => addDatabaseFaults(await services.openDatabase()),
+      backupFiles: {
+        ...backupFiles,
+        createDatabaseFile: async (path) => addDatabaseFaults(await backupFiles.createDatabaseFile(path)),
+      },
       printService: { printToFile: addFault(printService.printToFile) },
       fileStorage: {
         ...fileStorage,
@@ -40,10 +57,13 @@ export function withWriteFaults(services) {
         move: addFault(fileStorage.move),
         copy: addFault(fileStorage.copy),
         openWriter: addFault(openWriter),
+        remove: addKillFault(fileStorage.remove),
       },
     },
-    failWriteAt(writeIndex) {
-      remainingWriteCount = writeIndex;
+    failWriteAt(writeIndex, { isKill = false } = {}) {
+      pendingFault = writeIndex === null ? null : { remainingWriteCount: writeIndex, isKill };
     },
+    getFaultCount: () => faultCount,
+    isKilled: () => isKilled,
   };
 }
