@@ -12,13 +12,13 @@ function Segment({ label, isSelected, onPress }) {
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      className="min-h-12 min-w-12 shrink grow p-[3px]"
+      className="min-h-12 min-w-12 max-w-full grow p-[3px]"
       onPress={onPress}
     >
       <View
         // Android creates a flattened view from the changed props alone, so the selection would have square corners.
         collapsable={false}
-        className={mergeClasses("grow items-center justify-center rounded-xl px-2", isSelected && "bg-white")}
+        className={mergeClasses("grow items-center justify-center rounded-xl px-1", isSelected && "bg-white")}
         style={isSelected ? SHADOWS.raised : undefined}
       >
         <AppText
@@ -33,10 +33,10 @@ function Segment({ label, isSelected, onPress }) {
   );
 }
 
-/** A single choice among a few `options`, each `{ value, label }`. */
+/** A single choice among a few `options`, each `{ value, label }`. They wrap, because shrinking would break words. */
 export function SegmentedControl({ label, options, value, onChange }) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-control bg-primary/10">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-control bg-primary/10">
       {options.map((option) => (
         <Segment
           key={option.value}

@@ -19,7 +19,7 @@ export function SelectField({ label, value, detail, placeholder, leading, error,
       >
         {leading}
         <View className="flex-1">
-          <AppText variant={value ? "row" : "body"} tone={value ? "primary" : "secondary"} numberOfLines={2}>
+          <AppText variant={value ? "row" : "body"} tone={value ? "primary" : "secondary"} numberOfLines={3}>
             {value || placeholder}
           </AppText>
           {detail ? (

@@ -18,7 +18,7 @@ function ActionTile({ icon, tone = "accent", label, onPress }) {
       onPress={onPress}
     >
       <Icon name={icon} size={22} tone={tone} />
-      <AppText variant="label" className="text-center">
+      <AppText variant="label" maxFontSizeMultiplier={1.15} className="text-center">
         {label}
       </AppText>
     </Touchable>
