@@ -4,12 +4,16 @@ import { mergeClasses } from "../utils/mergeClasses";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { Illustration } from "./illustrations/Illustration";
+import { useIsShortWindow } from "./layout/useIsShortWindow";
 
 /** An empty, error or denied state. `action` holds the props of the Button for the next step. */
 export function EmptyState({ illustration, title, message, action, className }) {
+  // In a short window the illustration would push the action out of view.
+  const hasIllustration = !useIsShortWindow();
+
   return (
     <View className={mergeClasses("items-center gap-2 px-4 py-6", className)}>
-      <Illustration name={illustration} />
+      {hasIllustration && <Illustration name={illustration} />}
       <AppText role="heading" variant="heading" className="text-center">
         {title}
       </AppText>

@@ -6,6 +6,7 @@ import { mergeClasses } from "../../utils/mergeClasses";
 import { AppText } from "../AppText";
 import { EntranceView } from "../EntranceView";
 import { IconTile } from "../IconTile";
+import { useIsShortWindow } from "../layout/useIsShortWindow";
 import { useAnnouncement } from "../useAnnouncement";
 import { useHardwareBack } from "../useHardwareBack";
 import { DialogScrollView } from "./DialogScrollView";
@@ -17,9 +18,11 @@ const styles = StyleSheet.create({
 });
 
 function DialogHeader({ icon, tone, color, title, message }) {
+  const isShortWindow = useIsShortWindow();
+
   return (
     <View className="items-center gap-2 px-2 pb-2 pt-2.5">
-      {icon && <IconTile icon={icon} tone={tone} color={color} size={60} />}
+      {icon && !isShortWindow && <IconTile icon={icon} tone={tone} color={color} size={60} />}
       <AppText
         role="heading"
         variant="heading"
