@@ -23,7 +23,7 @@ export function SelectField({ label, value, detail, placeholder, leading, error,
             {value || placeholder}
           </AppText>
           {detail ? (
-            <AppText variant="caption" numberOfLines={2}>
+            <AppText variant="caption" numberOfLines={3}>
               {detail}
             </AppText>
           ) : null}

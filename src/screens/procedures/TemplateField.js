@@ -1,6 +1,7 @@
 import { useDialogs } from "../../components/dialogs/useDialogs";
 import { SelectField } from "../../components/forms/SelectField";
 import { IconTile } from "../../components/IconTile";
+import { useIsNarrowWindow } from "../../components/layout/useIsNarrowWindow";
 import { getSettings } from "../../database/settings";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { describeReference } from "../../procedures/describeEvaluation";
@@ -12,6 +13,7 @@ export function TemplateField({ template, onChange }) {
   const localizer = useLocalizer();
   const { openDialog } = useDialogs();
   const { data: settings } = useDatabaseQuery(getSettings);
+  const hasIcon = !useIsNarrowWindow();
 
   async function selectTemplate() {
     const selectedTemplate = await openDialog(ProcedurePickerDialog, {
@@ -28,7 +30,7 @@ export function TemplateField({ template, onChange }) {
       label={localizer.t("procedures:fields.procedure")}
       value={localizer.localizeText(template.title)}
       detail={describeReference(template, localizer) ?? localizer.localizeText(template.text)}
-      leading={<IconTile {...QUANTITY_STYLES[template.quantity]} />}
+      leading={hasIcon && <IconTile {...QUANTITY_STYLES[template.quantity]} />}
       onPress={selectTemplate}
     />
   );

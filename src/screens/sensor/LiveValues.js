@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../components/AppText";
+import { useIsNarrowWindow } from "../../components/layout/useIsNarrowWindow";
 import { Reading } from "../../components/Reading";
 import { TextButton } from "../../components/TextButton";
 import { describeDeviceChannel } from "../../domain/describeDevice";
@@ -15,12 +16,13 @@ const COLLAPSED_CHANNEL_COUNT = 4;
 /** The only component of the Sensor screen that subscribes to readings. */
 function LiveValue({ channel }) {
   const localizer = useLocalizer();
+  const isNarrowWindow = useIsNarrowWindow();
   const reading = useSensorStore((state) => state.readings[channel.id]);
   const { unit, decimalCount } = getLiveValueFormat(channel.measurand);
   const valueText = reading ? localizer.formatNumber(convertFromBaseUnit(reading.value, unit), decimalCount) : "–";
 
   return (
-    <View className="w-1/2 justify-between pr-2">
+    <View className={isNarrowWindow ? "w-full" : "w-1/2 justify-between pr-2"}>
       <AppText variant="caption">{describeDeviceChannel(channel, localizer)}</AppText>
       <Reading valueText={valueText} unit={unit} maxFontSize={44} isStale={reading?.isStale ?? true} />
     </View>

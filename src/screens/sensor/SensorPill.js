@@ -2,6 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { AppText } from "../../components/AppText";
+import { Icon } from "../../components/Icon";
+import { useIsNarrowWindow } from "../../components/layout/useIsNarrowWindow";
 import { Touchable } from "../../components/Touchable";
 import { joinParts } from "../../domain/text";
 import { useSensorStore } from "../../state/AppContext";
@@ -24,7 +26,8 @@ export function SensorPill({ isCompact = false }) {
   const battery = useSensorStore(selectCurrentBattery);
   const statusText = t(`status.${connectionStatus}`);
   const title = connectionStatus === "connected" ? deviceName.split(" ")[0] : statusText;
-  const hasTitle = battery === null || (!isCompact && width / fontScale >= MIN_NAME_WINDOW_WIDTH_PT);
+  const hasIconOnly = useIsNarrowWindow() && isCompact && battery === null;
+  const hasTitle = battery === null ? !hasIconOnly : !isCompact && width / fontScale >= MIN_NAME_WINDOW_WIDTH_PT;
 
   return (
     <Touchable
@@ -38,6 +41,7 @@ export function SensorPill({ isCompact = false }) {
       onPress={() => navigation.navigate("Sensor", { returnOnConnect: isCompact })}
     >
       <StatusMark connectionStatus={connectionStatus} battery={battery} />
+      {hasIconOnly && <Icon name="bluetooth" size={18} />}
       {hasTitle && (
         <AppText variant="label" numberOfLines={1} className="shrink">
           {title}
