@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { SearchField } from "../../components/forms/SearchField";
 import { COLUMN_CLASSES } from "../../components/layout/ScreenFrame";
 import { TabScreen } from "../../components/layout/TabScreen";
+import { useIsShortWindow } from "../../components/layout/useIsShortWindow";
 import { QueryView } from "../../components/QueryView";
 import { listFinishedJobs } from "../../database/archive";
 import { useLocalizer } from "../../locales/useLocalizer";
@@ -43,6 +44,8 @@ export function ArchiveScreen() {
   const hasJobs = jobsQuery.data?.length > 0;
   // Placeholder data is the result of the previous filters.
   const isFiltered = Object.values(filters).some(Boolean) || jobsQuery.isPlaceholderData;
+  // In a short window the filters and a footer together would leave no row visible.
+  const areFiltersHidden = useIsShortWindow() && footer !== null;
 
   function changeFilters(changes) {
     setFilters((previousFilters) => ({ ...previousFilters, ...changes }));
@@ -55,7 +58,7 @@ export function ArchiveScreen() {
       headerAction={hasJobs && <SelectAllButton selection={selection} />}
       footer={footer}
     >
-      {(hasJobs || isFiltered) && (
+      {(hasJobs || isFiltered) && !areFiltersHidden && (
         <View className={COLUMN_CLASSES}>
           <SearchField
             className="mb-2"
