@@ -1,6 +1,6 @@
 /**
- * Wraps `openDatabase` so that it waits until the previous connection is closed. expo-sqlite shares one native
- * connection for each file, which the app that is shutting down would close under the sample data loader.
+ * Wraps `openDatabase` so that it waits until the previous connection is closed. In a browser all connections run on
+ * one thread, so `busy_timeout` cannot wait for the last write of the app that is shutting down.
  */
 export function createExclusiveOpener(openDatabase) {
   let previousClose = Promise.resolve();
