@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "./AppText";
@@ -6,10 +7,21 @@ import { IconTile } from "./IconTile";
 import { ListRow } from "./ListRow";
 import { ProgressBar } from "./ProgressBar";
 
+/** It shows a spinner from the tap until the task has cleaned up and the panel closes. */
+function CancelTaskButton({ onCancel }) {
+  const { t } = useTranslation();
+  const [isCancelling, setIsCancelling] = useState(false);
+
+  function cancelTask() {
+    setIsCancelling(true);
+    onCancel();
+  }
+
+  return <Button variant="tinted" isCompact isBusy={isCancelling} label={t("actions.cancel")} onPress={cancelTask} />;
+}
+
 /** The footer content of a screen while a long task runs. */
 export function ProgressPanel({ icon, title, subtitle, progressText, fraction, onCancel }) {
-  const { t } = useTranslation();
-
   return (
     <View className="gap-3">
       <ListRow
@@ -24,7 +36,7 @@ export function ProgressPanel({ icon, title, subtitle, progressText, fraction, o
         }
       />
       <ProgressBar fraction={fraction} label={title} />
-      {onCancel && <Button variant="tinted" isCompact label={t("actions.cancel")} onPress={onCancel} />}
+      {onCancel && <CancelTaskButton onCancel={onCancel} />}
     </View>
   );
 }

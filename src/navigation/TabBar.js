@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../components/AppText";
@@ -6,6 +7,7 @@ import { BottomDock } from "../components/layout/BottomDock";
 import { FloatingPanel } from "../components/layout/FloatingPanel";
 import { TAB_BAR_HEIGHT_PT } from "../components/layout/TabScreen";
 import { Touchable } from "../components/Touchable";
+import { useStableCallback } from "../components/useStableCallback";
 import { mergeClasses } from "../utils/mergeClasses";
 
 const TAB_ICONS = {
@@ -16,7 +18,7 @@ const TAB_ICONS = {
   Support: "help-buoy",
 };
 
-function Tab({ routeName, isSelected, onPress }) {
+const Tab = memo(function Tab({ routeName, isSelected, onSelect }) {
   const { t } = useTranslation();
   const tone = isSelected ? "accent" : "secondary";
 
@@ -25,7 +27,7 @@ function Tab({ routeName, isSelected, onPress }) {
       role="tab"
       aria-selected={isSelected}
       className={mergeClasses("flex-1 items-center justify-center gap-0.5 rounded-3xl", isSelected && "bg-accentTint")}
-      onPress={onPress}
+      onPress={() => onSelect(routeName)}
     >
       <Icon name={isSelected ? TAB_ICONS[routeName] : `${TAB_ICONS[routeName]}-outline`} size={23} tone={tone} />
       <AppText
@@ -39,9 +41,10 @@ function Tab({ routeName, isSelected, onPress }) {
       </AppText>
     </Touchable>
   );
-}
+});
 
 export function TabBar({ state, descriptors, navigation }) {
+  const selectTab = useStableCallback(navigation.navigate);
   const selectedRoute = state.routes[state.index];
   if (descriptors[selectedRoute.key].options.isTabBarHidden) {
     return null;
@@ -53,12 +56,7 @@ export function TabBar({ state, descriptors, navigation }) {
         <View style={{ height: TAB_BAR_HEIGHT_PT }}>
           <FloatingPanel role="tablist" className="flex-1 flex-row gap-0 p-1.5">
             {state.routes.map((route) => (
-              <Tab
-                key={route.key}
-                routeName={route.name}
-                isSelected={route === selectedRoute}
-                onPress={() => navigation.navigate(route.name)}
-              />
+              <Tab key={route.key} routeName={route.name} isSelected={route === selectedRoute} onSelect={selectTab} />
             ))}
           </FloatingPanel>
         </View>

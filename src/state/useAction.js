@@ -11,13 +11,15 @@ export function useAction(action, { errorKey } = {}) {
   const [isRunning, setIsRunning] = useState(false);
   // A second tap can arrive before the state has re-rendered.
   const isLocked = useRef(false);
+  // Most callers use only `run`, and their screens need not re-render before and after each action.
+  const isStateObserved = useRef(false);
 
   async function run(...parameters) {
     if (isLocked.current) {
       return false;
     }
     isLocked.current = true;
-    setIsRunning(true);
+    setIsRunning(isStateObserved.current);
     try {
       await action(...parameters);
       return true;
@@ -32,7 +34,13 @@ export function useAction(action, { errorKey } = {}) {
     }
   }
 
-  return { run, isRunning };
+  return {
+    run,
+    get isRunning() {
+      isStateObserved.current = true;
+      return isRunning;
+    },
+  };
 }
 
 /** A `useAction` that runs `operation(connection, ...parameters)` in a transaction, then `onSuccess(result)`. */

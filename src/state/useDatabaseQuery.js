@@ -1,13 +1,28 @@
-import { useIsFocused } from "@react-navigation/native";
-import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useId } from "react";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useCallback, useId } from "react";
 import { useAppContext } from "./AppContext";
 
 const PAGE_SIZE = 40;
 
-// Each hook instance has its own key, so a new screen never starts from another screen's outdated rows.
+function isOutdated(query) {
+  return query.isStaleByTime(Infinity);
+}
+
 function useQueryScope(parameters) {
-  return { queryKey: [useId(), ...parameters], enabled: useIsFocused() };
+  // Each hook instance has its own key, so a new screen never starts from another screen's outdated rows.
+  const scopeId = useId();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+
+  // useIsFocused would re-render the whole covered screen before the first frame of the next one.
+  useFocusEffect(
+    useCallback(() => {
+      queryClient.refetchQueries({ queryKey: [scopeId], predicate: isOutdated }, { cancelRefetch: false });
+    }, [queryClient, scopeId]),
+  );
+
+  return { queryKey: [scopeId, ...parameters], enabled: () => navigation.isFocused() };
 }
 
 /**

@@ -1,4 +1,4 @@
-import { createContext, use, useState } from "react";
+import { createContext, memo, use, useState } from "react";
 import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -20,7 +20,7 @@ export function useContentBottomPadding() {
   return use(BottomPaddingContext);
 }
 
-function BackgroundWash() {
+const BackgroundWash = memo(function BackgroundWash() {
   const { colors } = useTheme();
 
   return (
@@ -29,7 +29,7 @@ function BackgroundWash() {
       <RadialGlow color={colors.washViolet} opacity={1} centerX={100} centerY={8} radius={85} />
     </View>
   );
-}
+});
 
 /**
  * The background, safe areas, header and floating footer of a screen. The footer stays above the keyboard, except in a

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { ScreenList } from "../../components/layout/ScreenList";
-import { CardSegment } from "../../components/ListCard";
 import { SectionHeader } from "../../components/SectionHeader";
+import { useStableCallback } from "../../components/useStableCallback";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { groupItems } from "../../utils/collections";
 import { useJobNavigation } from "../jobs/useJobNavigation";
@@ -30,21 +30,22 @@ export function ArchiveList({ jobs, selection, ...listProps }) {
   const { formatDate } = useLocalizer();
   const { openJob } = useJobNavigation();
   const items = useMemo(() => buildListItems(jobs), [jobs]);
-  const handlePress = selection.isActive ? selection.toggleJob : openJob;
+  const toggleJob = useStableCallback(selection.toggleJob);
+  const handlePress = useStableCallback(selection.isActive ? selection.toggleJob : openJob);
 
   function renderItem({ item: { type, instant, job, isFirst, isLast } }) {
     if (type === "month") {
       return <SectionHeader className="mt-0 pb-2.5 pt-3" title={formatDate(instant, "monthYear")} />;
     }
     return (
-      <CardSegment isFirst={isFirst} isLast={isLast}>
-        <ArchiveRow
-          job={job}
-          isSelected={selection.hasJob(job.id)}
-          onToggle={() => selection.toggleJob(job.id)}
-          onPress={() => handlePress(job.id)}
-        />
-      </CardSegment>
+      <ArchiveRow
+        job={job}
+        isFirst={isFirst}
+        isLast={isLast}
+        isSelected={selection.hasJob(job.id)}
+        onToggle={toggleJob}
+        onPress={handlePress}
+      />
     );
   }
 

@@ -1,5 +1,7 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { AppText } from "../../components/AppText";
+import { CardSegment } from "../../components/ListCard";
 import { SelectionMark } from "../../components/SelectionMark";
 import { Touchable } from "../../components/Touchable";
 import { joinParts } from "../../domain/text";
@@ -24,31 +26,43 @@ function ReportDetails({ job }) {
   );
 }
 
-export function ArchiveRow({ job, isSelected, onToggle, onPress }) {
-  const localizer = useLocalizer();
-  // The signed title is the one that the search, the PDF and the file name use, also after a building is renamed.
-  const { title } = job.signedHeader;
+// The signed title is the one that the search, the PDF and the file name use, also after a building is renamed.
+function getReportTitle(job) {
+  return job.signedHeader.title;
+}
+
+const ReportButton = memo(function ReportButton({ job, onPress }) {
+  return (
+    <Touchable className="min-h-16 flex-1 justify-center gap-px py-2.5 pr-3.5" onPress={() => onPress(job.id)}>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
+        <AppText variant="row" numberOfLines={2} className="shrink">
+          {getReportTitle(job)}
+        </AppText>
+        <JobBadge job={job} />
+      </View>
+      <ReportDetails job={job} />
+    </Touchable>
+  );
+});
+
+/** `onToggle` and `onPress` receive the job's id. */
+export const ArchiveRow = memo(function ArchiveRow({ job, isFirst, isLast, isSelected, onToggle, onPress }) {
+  const { t } = useLocalizer();
 
   return (
-    <View className="flex-row">
-      <Touchable
-        role="checkbox"
-        aria-checked={isSelected}
-        aria-label={localizer.t("archive:selection.select", { title, reportNumber: job.reportNumber })}
-        className="w-[52px] items-center justify-center"
-        onPress={onToggle}
-      >
-        <SelectionMark isSelected={isSelected} />
-      </Touchable>
-      <Touchable className="min-h-16 flex-1 justify-center gap-px py-2.5 pr-3.5" onPress={onPress}>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
-          <AppText variant="row" numberOfLines={2} className="shrink">
-            {title}
-          </AppText>
-          <JobBadge job={job} />
-        </View>
-        <ReportDetails job={job} />
-      </Touchable>
-    </View>
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <View className="flex-row">
+        <Touchable
+          role="checkbox"
+          aria-checked={isSelected}
+          aria-label={t("archive:selection.select", { title: getReportTitle(job), reportNumber: job.reportNumber })}
+          className="w-[52px] items-center justify-center"
+          onPress={() => onToggle(job.id)}
+        >
+          <SelectionMark isSelected={isSelected} />
+        </Touchable>
+        <ReportButton job={job} onPress={onPress} />
+      </View>
+    </CardSegment>
   );
-}
+});

@@ -42,7 +42,7 @@ function CustomerOverview({ customer, buildings, jobCount, finishedJobCount }) {
       record={item}
       index={index}
       rowCount={buildings.length}
-      onPress={() => navigation.navigate("Building", { buildingId: item.id })}
+      onSelect={() => navigation.navigate("Building", { buildingId: item.id })}
     />
   );
 

@@ -6,6 +6,7 @@ import { COLUMN_CLASSES } from "../../components/layout/ScreenFrame";
 import { ScreenList } from "../../components/layout/ScreenList";
 import { TabScreen } from "../../components/layout/TabScreen";
 import { QueryView } from "../../components/QueryView";
+import { useStableCallback } from "../../components/useStableCallback";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { RecordEmptyState } from "./RecordEmptyState";
 import { RecordRow } from "./RecordRow";
@@ -14,7 +15,8 @@ import { useRecordSearch } from "./useRecordSearch";
 /** A tab with the searchable list of the records that `query` loads. */
 export function RecordListScreen({ title, recordType, query, onOpen, onCreate }) {
   const { t } = useLocalizer();
-  const { searchQuery, setSearchQuery, matches } = useRecordSearch(query.data, recordType);
+  const { searchQuery, setSearchQuery, appliedQuery, matches } = useRecordSearch(query.data, recordType);
+  const openRecord = useStableCallback(onOpen);
   const { keyPrefix } = recordType;
   const hasRecords = query.data?.length > 0;
 
@@ -22,18 +24,12 @@ export function RecordListScreen({ title, recordType, query, onOpen, onCreate })
     <IconButton icon="add" tone="white" className="bg-accentFill" label={t(`${keyPrefix}.create`)} onPress={onCreate} />
   );
   const emptyState = hasRecords ? (
-    <NoMatchState query={searchQuery} onClear={() => setSearchQuery("")} />
+    <NoMatchState query={appliedQuery} onClear={() => setSearchQuery("")} />
   ) : (
     <RecordEmptyState recordType={recordType} onCreate={onCreate} />
   );
   const renderRow = ({ item, index }) => (
-    <RecordRow
-      recordType={recordType}
-      record={item}
-      index={index}
-      rowCount={matches.length}
-      onPress={() => onOpen(item)}
-    />
+    <RecordRow recordType={recordType} record={item} index={index} rowCount={matches.length} onSelect={openRecord} />
   );
 
   return (

@@ -20,7 +20,7 @@ import { useRecordSearch } from "./useRecordSearch";
 export function RecordPickerDialog({ title, recordType, listRecords, selectedId, createRecord, onClose }) {
   const { t } = useLocalizer();
   const query = useDatabaseQuery(listRecords);
-  const { searchQuery, setSearchQuery, matches } = useRecordSearch(query.data, recordType);
+  const { searchQuery, setSearchQuery, appliedQuery, matches } = useRecordSearch(query.data, recordType);
   const { keyPrefix } = recordType;
   const isEmpty = query.data?.length === 0;
 
@@ -40,7 +40,7 @@ export function RecordPickerDialog({ title, recordType, listRecords, selectedId,
   const emptyState = isEmpty ? (
     <RecordEmptyState recordType={recordType} />
   ) : (
-    <NoMatchState query={searchQuery} onClear={() => setSearchQuery("")} />
+    <NoMatchState query={appliedQuery} onClear={() => setSearchQuery("")} />
   );
   const renderRow = ({ item, index }) => (
     <RecordRow
@@ -49,7 +49,7 @@ export function RecordPickerDialog({ title, recordType, listRecords, selectedId,
       index={index}
       rowCount={matches.length}
       trailing={item.id === selectedId ? <SelectionMark isSelected /> : undefined}
-      onPress={() => onClose(item)}
+      onSelect={onClose}
     />
   );
 

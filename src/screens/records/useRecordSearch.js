@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { buildSearchText, getSearchTerms, matchesSearchTerms } from "../../domain/text";
 
 /**
@@ -18,8 +18,12 @@ export function useRecordSearch(records, { getSearchFields }) {
     () => records?.map((record) => buildSearchText(getSearchFields(record))),
     [records, getSearchFields],
   );
-  const searchTerms = getSearchTerms(searchQuery);
-  const matches = records?.filter((_, index) => matchesSearchTerms(searchTexts[index], searchTerms));
+  // The field shows a character before the list is rendered again.
+  const appliedQuery = useDeferredValue(searchQuery);
+  const matches = useMemo(() => {
+    const searchTerms = getSearchTerms(appliedQuery);
+    return records?.filter((_, index) => matchesSearchTerms(searchTexts[index], searchTerms));
+  }, [records, searchTexts, appliedQuery]);
 
-  return { searchQuery, setSearchQuery, matches };
+  return { searchQuery, setSearchQuery, appliedQuery, matches };
 }

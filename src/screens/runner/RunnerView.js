@@ -1,4 +1,5 @@
 import { useKeepAwake } from "expo-keep-awake";
+import { memo } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RadialGlow } from "../../components/RadialGlow";
@@ -19,7 +20,7 @@ function WakeLock() {
   return null;
 }
 
-function MeasuringSurface() {
+const MeasuringSurface = memo(function MeasuringSurface() {
   const insets = useSafeAreaInsets();
   const { isLandscape } = useRunnerLayout();
   const { color } = useQuantityStyle();
@@ -39,7 +40,7 @@ function MeasuringSurface() {
       </View>
     </View>
   );
-}
+});
 
 export function RunnerView() {
   const isAskingParameters = useRunnerStore(needsParameters);

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import { SearchField } from "../../components/forms/SearchField";
 import { COLUMN_CLASSES } from "../../components/layout/ScreenFrame";
@@ -8,9 +8,14 @@ import { useLocalizer } from "../../locales/useLocalizer";
 import { SearchResults } from "./SearchResults";
 import { TopicList } from "./TopicList";
 
+const HelpContent = memo(function HelpContent({ query, onQueryChange }) {
+  return query.trim() === "" ? <TopicList /> : <SearchResults query={query} onClear={() => onQueryChange("")} />;
+});
+
 export function SupportScreen() {
   const { t } = useLocalizer();
   const [query, setQuery] = useState("");
+  const appliedQuery = useDeferredValue(query);
 
   return (
     <TabScreen title={t("common:tabs.Support")}>
@@ -18,7 +23,7 @@ export function SupportScreen() {
         <SearchField className="mb-2" label={t("support:search")} value={query} onChangeText={setQuery} />
       </View>
       <ScreenScrollView keyboardDismissMode="on-drag">
-        {query.trim() === "" ? <TopicList /> : <SearchResults query={query} onClear={() => setQuery("")} />}
+        <HelpContent query={appliedQuery} onQueryChange={setQuery} />
       </ScreenScrollView>
     </TabScreen>
   );

@@ -4,6 +4,7 @@ import { Gesture } from "react-native-gesture-handler";
 import ReorderableList from "react-native-reorderable-list";
 import { useContentBottomPadding } from "../../../components/layout/ScreenFrame";
 import { CardSegment } from "../../../components/ListCard";
+import { useStableCallback } from "../../../components/useStableCallback";
 import { getOrderAfterDrop } from "../../../domain/structureOrder";
 import { GUTTER_PT } from "../../../theme/tokens";
 import { StructureRow } from "./StructureRow";
@@ -20,12 +21,13 @@ function getCellKey(_, index) {
 export function StructureList({ tree, actions, ...listProps }) {
   const { visibleRows, expandedIds, saveOrder } = tree;
   const paddingBottom = useContentBottomPadding();
+  const runAction = useStableCallback((actionName, ...parameters) => actions[actionName](...parameters));
   // The default gesture also claims horizontal movement, which blocks the iOS swipe-back.
   const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-DRAG_THRESHOLD_PT, DRAG_THRESHOLD_PT]), []);
 
   const renderRow = ({ item, index }) => (
     <CardSegment isFirst={index === 0} isLast={index === visibleRows.length - 1}>
-      <StructureRow row={item} isExpanded={expandedIds.has(item.id)} actions={actions} />
+      <StructureRow row={item} isExpanded={expandedIds.has(item.id)} runAction={runAction} />
     </CardSegment>
   );
 

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { useIsActive } from "react-native-reorderable-list";
 import { Icon } from "../../../components/Icon";
@@ -24,7 +25,7 @@ function RowBody({ row, ...rowProps }) {
   );
 }
 
-function PointBody({ row, actions }) {
+function PointBody({ row, runAction }) {
   const localizer = useLocalizer();
 
   return (
@@ -32,23 +33,23 @@ function PointBody({ row, actions }) {
       row={row}
       leading={<IconTile {...getItemStyle(row)} size={34} />}
       subtitle={describePoint(row, localizer)}
-      onPress={() => actions.openItemMenu(row)}
+      onPress={() => runAction("openItemMenu", row)}
     />
   );
 }
 
-function getNodeControl(row, isExpanded, actions) {
+function getNodeControl(row, isExpanded) {
   if (row.descendantCount === 0) {
-    return { icon: "add", runAction: actions.addItem };
+    return { icon: "add", actionName: "addItem" };
   }
   return isExpanded
-    ? { icon: "chevron-down", runAction: actions.collapseNode }
-    : { icon: "chevron-forward", runAction: actions.expandNode };
+    ? { icon: "chevron-down", actionName: "collapseNode" }
+    : { icon: "chevron-forward", actionName: "expandNode" };
 }
 
-function NodeBody({ row, isExpanded, actions }) {
+function NodeBody({ row, isExpanded, runAction }) {
   const localizer = useLocalizer();
-  const { icon, runAction } = getNodeControl(row, isExpanded, actions);
+  const { icon, actionName } = getNodeControl(row, isExpanded);
 
   return (
     <>
@@ -57,32 +58,33 @@ function NodeBody({ row, isExpanded, actions }) {
         aria-expanded={row.descendantCount > 0 ? isExpanded : undefined}
         leading={<Icon name={icon} tone="accent" />}
         subtitle={describeNode(row, localizer)}
-        onPress={() => runAction(row)}
+        onPress={() => runAction(actionName, row)}
       />
       <IconButton
         icon="ellipsis-horizontal"
         tone="neutralMark"
         label={localizer.t("buildings:structure.actions", { name: row.name })}
         className="items-end self-center bg-transparent pr-1.5"
-        onPress={() => actions.openItemMenu(row)}
+        onPress={() => runAction("openItemMenu", row)}
       />
     </>
   );
 }
 
-export function StructureRow({ row, isExpanded, actions }) {
+/** `runAction(actionName, row, ...parameters)` calls one of the `actions` of StructureList. */
+export const StructureRow = memo(function StructureRow({ row, isExpanded, runAction }) {
   const isDragged = useIsActive();
   const Body = isPoint(row) ? PointBody : NodeBody;
 
   return (
     // Without collapsable={false}, adding the shadow would re-parent the handle and cancel the touch on it.
     <View collapsable={false} className="flex-row" style={isDragged ? SHADOWS.floating : undefined}>
-      <Body row={row} isExpanded={isExpanded} actions={actions} />
+      <Body row={row} isExpanded={isExpanded} runAction={runAction} />
       <DragHandle
         name={row.name}
-        onPress={() => actions.openMoveMenu(row)}
-        onShift={(offset) => actions.shiftItem(row, offset)}
+        onPress={() => runAction("openMoveMenu", row)}
+        onShift={(offset) => runAction("shiftItem", row, offset)}
       />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { getVisibleRows } from "../../../domain/structureTree";
 import { useOptimisticOrder } from "./useOptimisticOrder";
 
@@ -14,7 +14,9 @@ export function useStructureTree(structure, refetch) {
   const [expandedIds, setExpandedIds] = useState(
     () => new Set(rows.length <= MAX_INITIALLY_EXPANDED_ROW_COUNT ? getIds(rows) : []),
   );
-  const visibleRows = useMemo(() => getVisibleRows(rows, expandedIds), [rows, expandedIds]);
+  // The chevron turns before the rows below it are rendered.
+  const appliedIds = useDeferredValue(expandedIds);
+  const visibleRows = useMemo(() => getVisibleRows(rows, appliedIds), [rows, appliedIds]);
 
   const expandNodes = (nodes) => setExpandedIds((ids) => new Set([...ids, ...getIds(nodes)]));
 

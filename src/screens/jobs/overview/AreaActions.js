@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { useDialogs } from "../../../components/dialogs/useDialogs";
 import { Icon } from "../../../components/Icon";
+import { Spinner } from "../../../components/Spinner";
 import { Touchable } from "../../../components/Touchable";
 import { restoreSkippedJobPoints, skipJobPoints } from "../../../database/jobPointSkipping";
 import { getIdsWithStatus } from "../../../domain/jobAreas";
@@ -11,13 +12,14 @@ import { SkipDialog } from "../SkipDialog";
 import { useAddPointHere } from "../useAddPointHere";
 import { createAreaScope } from "../useSkipPoint";
 
-function ActionTile({ icon, tone = "accent", label, onPress }) {
+function ActionTile({ icon, tone = "accent", label, isBusy = false, onPress }) {
   return (
     <Touchable
+      aria-busy={isBusy}
       className="min-h-16 min-w-[30%] flex-1 items-center justify-center gap-1 rounded-control bg-surface p-1"
       onPress={onPress}
     >
-      <Icon name={icon} size={22} tone={tone} />
+      {isBusy ? <Spinner tone={tone} /> : <Icon name={icon} size={22} tone={tone} />}
       <AppText variant="label" maxFontSizeMultiplier={1.15} className="text-center">
         {label}
       </AppText>
@@ -57,13 +59,19 @@ export function AreaActions({ jobId, area, onDone }) {
             icon="lock-closed"
             tone="warning"
             label={noAccessReason}
+            isBusy={skipMutation.isRunning}
             onPress={() => skipMutation.run(pendingIds, noAccessReason)}
           />
           <ActionTile icon="play-skip-forward" tone="warning" label={t("jobs:area.skip")} onPress={skipWithReason} />
         </>
       )}
       {skippedIds.length > 0 && (
-        <ActionTile icon="arrow-undo" label={t("jobs:area.restore")} onPress={() => restoreMutation.run(skippedIds)} />
+        <ActionTile
+          icon="arrow-undo"
+          label={t("jobs:area.restore")}
+          isBusy={restoreMutation.isRunning}
+          onPress={() => restoreMutation.run(skippedIds)}
+        />
       )}
       <ActionTile icon="add-circle" label={t("jobs:area.add")} onPress={addPoint} />
     </View>

@@ -1,20 +1,25 @@
-import { use } from "react";
 import { View } from "react-native";
-import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 import { Keypad } from "../../../components/Keypad";
 import { useLocalizer } from "../../../locales/useLocalizer";
 import { getActiveReading, isRunOpen, listManualReadings } from "../../../state/runner/runnerSelectors";
 import { useAction } from "../../../state/useAction";
 import { InputModeControl } from "../panel/InputModeControl";
 import { ManualReading } from "./ManualReading";
-import { RunnerStoreContext, useRunnerActions } from "../RunnerContext";
+import { useRunnerActions, useRunnerStore } from "../RunnerContext";
 import { StepButton } from "../panel/StepButton";
 import { StepLayout } from "../StepLayout";
 import { StepText } from "../panel/StepText";
 import { useRunnerLayout } from "../useRunnerLayout";
 import { ValueTab } from "../ValueTab";
 
-function ReadingTabs({ readings, activeIndex, activeText }) {
+// A key press re-renders only the components that show the text.
+function omitManualText({ manualText, ...state }) {
+  return state;
+}
+
+function ReadingTabs({ readings, activeIndex }) {
+  const activeText = useRunnerStore((state) => state.manualText);
   const { t, locale, localizeText, formatNumber } = useLocalizer();
   const { run: selectReading } = useAction(useRunnerActions().selectReading);
   const hasOneChannel = readings.every(({ channel }) => channel.id === readings[0].channel.id);
@@ -42,7 +47,7 @@ function ReadingTabs({ readings, activeIndex, activeText }) {
 export function ManualValueStep() {
   const { t, locale, decimalSeparator } = useLocalizer();
   const { isVeryShort } = useRunnerLayout();
-  const state = useStore(use(RunnerStoreContext));
+  const state = useRunnerStore(useShallow(omitManualText));
   const { pressKey, submitManualValue } = state.actions;
   const reading = getActiveReading(state);
   // A start reading cannot be corrected afterwards, because the end reading is evaluated against it.
@@ -55,9 +60,7 @@ export function ManualValueStep() {
   const controls = (
     <>
       <InputModeControl />
-      {editableReadings.length > 1 && (
-        <ReadingTabs readings={editableReadings} activeIndex={reading.index} activeText={state.manualText} />
-      )}
+      {editableReadings.length > 1 && <ReadingTabs readings={editableReadings} activeIndex={reading.index} />}
       <Keypad
         decimalSeparator={decimalSeparator}
         isCompact={isVeryShort}
