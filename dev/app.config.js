@@ -6,5 +6,5 @@ module.exports = {
   version,
   userInterfaceStyle,
   platforms: ["ios", "android", "web"],
-  web: { output: "single", favicon: "../assets/splash-icon.png" },
+  web: { output: "single" },
 };

@@ -1,7 +1,8 @@
 const { chromium } = require("playwright-core");
 const which = require("which");
 
-const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell comes first, because it opens a page in half the time.
+const EXECUTABLE_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 function findExecutable() {
   const executablePath =

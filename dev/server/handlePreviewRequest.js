@@ -36,6 +36,8 @@ function handlePreviewRequest(request, response, next) {
     handlePrintRequest(request, response);
   } else if (request.url in MODULE_PATHS) {
     fs.createReadStream(MODULE_PATHS[request.url]).pipe(response.writeHead(200, { "Content-Type": "text/javascript" }));
+  } else if (request.url === "/favicon.ico") {
+    response.writeHead(204).end();
   } else {
     next();
   }

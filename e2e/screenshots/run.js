@@ -1,5 +1,6 @@
 // Usage: node e2e/screenshots/run.js [--scene <filter>] [--variant 390-light-en,360-dark-de] [--output <directory>]
 import fs from "node:fs";
+import { availableParallelism } from "node:os";
 import { fileURLToPath } from "node:url";
 import { parseArgs } from "node:util";
 import { startPreview } from "../support/startPreview.js";
@@ -67,16 +68,24 @@ const variantsByLanguage = Object.keys(LOCALES)
   .map((language) => selectedVariants.filter((variant) => variant.language === language))
   .filter((variants) => variants.length > 0);
 
+const scenes = await loadScenes(options.scene);
+const pendingRuns = scenes.flatMap((scene) => variantsByLanguage.map((variants) => ({ scene, variants })));
 const preview = await startPreview();
-try {
-  for (const scene of await loadScenes(options.scene)) {
-    const results = await Promise.all(variantsByLanguage.map((variants) => runScene(preview, scene, variants)));
-    const problems = results.flat();
-    console.log([`${problems.length === 0 ? "ok" : "FAILED"} ${scene.name}`, ...problems].join("\n  "));
+
+async function processPendingRuns() {
+  while (pendingRuns.length > 0) {
+    const { scene, variants } = pendingRuns.shift();
+    const problems = await runScene(preview, scene, variants);
+    const status = problems.length === 0 ? "ok" : "FAILED";
+    console.log([`${status} ${scene.name} (${variants[0].language})`, ...problems].join("\n  "));
     if (problems.length > 0) {
       process.exitCode = 1;
     }
   }
+}
+
+try {
+  await Promise.all(Array.from({ length: availableParallelism() }, processPendingRuns));
 } finally {
   await preview.close();
 }
