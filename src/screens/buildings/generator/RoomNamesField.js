@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { useDialogs } from "../../../components/dialogs/useDialogs";
 import { Icon } from "../../../components/Icon";
+import { useIsNarrowWindow } from "../../../components/layout/useIsNarrowWindow";
 import { Touchable } from "../../../components/Touchable";
 import { useLocalizer } from "../../../locales/useLocalizer";
 import { mergeClasses } from "../../../utils/mergeClasses";
@@ -11,12 +12,14 @@ const COMMON_ROOM_KEYS = ["kitchen", "bathroom", "toilet", "livingRoom", "bedroo
 
 function RoomChip({ label, icon, isSelected, ...touchableProps }) {
   const tone = isSelected ? "white" : "primary";
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <Touchable
       aria-label={label}
       className={mergeClasses(
-        "min-h-12 grow basis-[46%] flex-row items-center gap-1.5 rounded-control pl-3 pr-1",
+        "min-h-12 grow flex-row items-center gap-1.5 rounded-control pl-3 pr-1",
+        isNarrowWindow ? "w-full" : "basis-[46%]",
         isSelected ? "bg-accentFill" : "bg-field",
       )}
       {...touchableProps}
