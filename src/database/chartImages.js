@@ -5,8 +5,8 @@ import { getJobPoint } from "./jobPoints";
 import { getChartSeries } from "./samples";
 
 /**
- * Returns the timed runs with samples, of a job's finished attempts, that have no chart image yet.
- * Each has its `jobId`, its `jobPointId` and the `parameters` of its attempt.
+ * Returns the timed runs with samples, of a job's finished attempts, that have no chart image yet, except those
+ * for which `isSingleManualValue` holds. Each has its `jobId`, its `jobPointId` and the `parameters` of its attempt.
  */
 export function listUncapturedRecordings(connection, jobId) {
   return connection.getAll(
@@ -16,6 +16,7 @@ export function listUncapturedRecordings(connection, jobId) {
      JOIN recordings ON recordings.attempt_id = attempts.id
      WHERE job_points.job_id = ? AND attempts.finished_at IS NOT NULL
        AND planned_duration_ms IS NOT NULL AND statistics IS NOT NULL AND chart_image_path IS NULL
+       AND (source <> 'manual' OR is_partial OR json_extract(statistics, '$.sampleCount') > 1)
      ORDER BY recordings.id`,
     [jobId],
   );

@@ -7,13 +7,13 @@ import { createTestEnvironment } from "../support/createTestEnvironment";
 
 const TWO_RUN_POINT = { templateId: "gas-tightness", parameters: { pipeSection: "Cellar", pipeVolume: "under100" } };
 
-async function createCaptureFixture(point = { templateId: "hot-tap" }) {
+async function createCaptureFixture(point = { templateId: "hot-tap" }, source = "simulated") {
   const environment = await createTestEnvironment();
   const { database, services } = environment;
   const { jobId, jobPointId } = await database.write((connection) =>
     createQuickJob(connection, { name: "Point", ...point }),
   );
-  await database.write((connection) => measureJobPoint(connection, jobPointId, { values: 160 }));
+  await database.write((connection) => measureJobPoint(connection, jobPointId, { values: 160, source }));
   const store = createChartCaptureStore(environment);
   store.subscribe(({ request }) => request?.onRendered({ current: "view" }));
 
@@ -43,6 +43,22 @@ test("captures nothing for a single reading", async () => {
   await captureCharts();
 
   expect(await listImagePaths()).toEqual([null]);
+});
+
+test("captures nothing for a timed run with one manual value", async () => {
+  const { captureCharts, listImagePaths } = await createCaptureFixture({ templateId: "hot-tap" }, "manual");
+
+  await captureCharts();
+
+  expect(await listImagePaths()).toEqual([null]);
+});
+
+test("captures a manual run with a start and an end value", async () => {
+  const { captureCharts, listImagePaths } = await createCaptureFixture(TWO_RUN_POINT, "manual");
+
+  await captureCharts();
+
+  expect(await listImagePaths()).toContainEqual(expect.any(String));
 });
 
 test("captures a chart once for concurrent calls", async () => {

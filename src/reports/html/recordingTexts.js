@@ -1,4 +1,5 @@
 import { describeDevice } from "../../domain/describeDevice";
+import { isSingleManualValue } from "../../domain/isSingleManualValue";
 import { joinParts } from "../../domain/text";
 import { describeManualReading } from "../../procedures/describeStep";
 import { getManualReadings } from "../../procedures/manualReadings";
@@ -13,10 +14,12 @@ export function listAllRecordings(points) {
 }
 
 /** Returns what tells the recording from the others of its procedure, or "" if it is the only one. */
-function describeSubject({ procedure, step, channel }, { t, localizeText }) {
+function describeSubject({ procedure, step, channel, recording }, { t, localizeText }) {
   const hasOtherValueSteps = procedure.steps.some((otherStep) => otherStep !== step && otherStep.channels.length > 0);
   const stepTitle = step.isStabilisation ? t("report:recording.stabilisation") : localizeText(step.title);
-  return joinParts([hasOtherValueSteps && stepTitle, step.channels.length > 1 && localizeText(channel.label)], ", ");
+  const isChannelInValueText = step.kind === "timed_log" && isSingleManualValue(recording);
+  const hasChannelLabel = step.channels.length > 1 && !isChannelInValueText;
+  return joinParts([hasOtherValueSteps && stepTitle, hasChannelLabel && localizeText(channel.label)], ", ");
 }
 
 // The readings of a manual run are not evenly spaced samples, so their mean would be misleading.

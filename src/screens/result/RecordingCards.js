@@ -7,8 +7,11 @@ import { ListCard } from "../../components/ListCard";
 import { ListRow } from "../../components/ListRow";
 import { QueryView } from "../../components/QueryView";
 import { getChartSeries } from "../../database/samples";
+import { isSingleManualValue } from "../../domain/isSingleManualValue";
 import { joinParts } from "../../domain/text";
 import { useLocalizer } from "../../locales/useLocalizer";
+import { describeManualReading } from "../../procedures/describeStep";
+import { getManualReadings } from "../../procedures/manualReadings";
 import { getStep } from "../../procedures/resolveProcedure";
 import { getChannel } from "../../procedures/templates";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
@@ -78,28 +81,42 @@ function RunCard({ procedure, recording, hasTitle }) {
   );
 }
 
+function describeReading(procedure, { stepId, channelId, plannedDurationMs }, localizer) {
+  if (plannedDurationMs === null) {
+    return {
+      title: localizer.localizeText(getChannel(procedure.template, channelId).label),
+      subtitle: localizer.localizeText(getStep(procedure, stepId).title),
+    };
+  }
+  const manualReading = getManualReadings(procedure, stepId).find(({ channel }) => channel.id === channelId);
+  return { title: describeManualReading(manualReading, localizer) };
+}
+
 function ReadingRow({ procedure, recording }) {
-  const { localizeText, formatMeasurement } = useLocalizer();
+  const localizer = useLocalizer();
   const channel = getChannel(procedure.template, recording.channelId);
 
   return (
     <ListRow
       leading={<IconTile {...QUANTITY_STYLES[procedure.template.quantity]} />}
-      title={localizeText(channel.label)}
-      subtitle={localizeText(getStep(procedure, recording.stepId).title)}
+      {...describeReading(procedure, recording, localizer)}
       trailing={
         <AppText variant="section" isTabular>
-          {formatMeasurement(recording.statistics.mean, channel)}
+          {localizer.formatMeasurement(recording.statistics.mean, channel)}
         </AppText>
       }
     />
   );
 }
 
-/** One list of the single readings, and a chart with statistics for each timed run. */
+/** One list of the single readings, and a chart with statistics for each timed run, evaluated runs first. */
 export function RecordingCards({ procedure, recordings }) {
-  const readings = recordings.filter((recording) => recording.plannedDurationMs === null);
-  const runs = recordings.filter((recording) => recording.plannedDurationMs !== null);
+  const isReading = (recording) => recording.plannedDurationMs === null || isSingleManualValue(recording);
+  const getSortKey = (recording) => (getStep(procedure, recording.stepId).isStabilisation ? 1 : 0);
+  const readings = recordings.filter(isReading);
+  const runs = recordings
+    .filter((recording) => !isReading(recording))
+    .sort((first, second) => getSortKey(first) - getSortKey(second));
 
   return (
     <>
