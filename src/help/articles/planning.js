@@ -9,7 +9,7 @@ export const planning = {
 ## Set it up
 
 1. Under **Buildings**, tap **New building**. Enter its name and choose the customer.
-2. Tap **Generate structure** to create floors, flats, rooms and points in one go, or **Add** to create them one by one.
+2. Tap **Generate** to create floors, flats, rooms and points in one go, or **Add** to create them one by one.
 3. Give each point its procedure. A note such as “Behind the inspection hatch” is shown on site.
 4. Tap **New job**, select the points and tap **Create job**.
 
@@ -19,13 +19,13 @@ Leave out the levels that you do not need. A boiler can sit directly in the buil
 
 ## Set the route
 
-A job visits the points in the order of the structure. Hold a handle and drag to change it, or use **Move up**, **Move down** and **Move to…** in the row’s menu.
+A job visits the points in the order of the structure. Hold a handle and drag to change it, or tap the handle for **Move up**, **Move down** and **Move to…**.
 
 ## On site
 
 - Forgot a room or a tap? **Add here** puts it into the job and into the building.
 - Nobody at home? Tap **Skip point**, choose **Whole unit** and give the reason.
-- For the second visit, **Create follow-up job** in the job’s menu collects the failed and skipped points.
+- For the second visit, **Create follow-up job** in the finished job’s menu collects the failed and skipped points.
 
 ## Changes later
 
@@ -39,7 +39,7 @@ Open points follow your edits to the building. Measured points and signed report
 ## Anlegen
 
 1. Tippen Sie unter **Gebäude** auf **Neues Gebäude**. Geben Sie den Namen ein und wählen Sie den Kunden.
-2. **Struktur erzeugen** legt Etagen, Wohnungen, Räume und Messstellen in einem Zug an. Mit **Hinzufügen** geht es einzeln.
+2. **Erzeugen** legt Etagen, Wohnungen, Räume und Messstellen in einem Zug an. Mit **Hinzufügen** geht es einzeln.
 3. Geben Sie jeder Messstelle ihr Messverfahren. Eine Notiz wie „Hinter der Revisionsklappe“ erscheint vor Ort.
 4. Tippen Sie auf **Neuer Auftrag**, wählen Sie die Messstellen und tippen Sie auf **Auftrag anlegen**.
 
@@ -49,13 +49,13 @@ Lassen Sie Ebenen weg, die Sie nicht brauchen. Ein Kessel darf direkt im Gebäud
 
 ## Den Rundgang festlegen
 
-Ein Auftrag folgt der Reihenfolge der Struktur. Halten und ziehen Sie einen Griff, um sie zu ändern, oder nutzen Sie **Nach oben**, **Nach unten** und **Verschieben nach …** im Menü der Zeile.
+Ein Auftrag folgt der Reihenfolge der Struktur. Halten und ziehen Sie einen Griff, um sie zu ändern, oder tippen Sie auf den Griff für **Nach oben**, **Nach unten** und **Verschieben nach …**.
 
 ## Vor Ort
 
 - Raum oder Zapfstelle vergessen? **Ergänzen** nimmt sie in den Auftrag und ins Gebäude auf.
 - Niemand zu Hause? Tippen Sie auf **Auslassen**, wählen Sie **Ganze Einheit** und nennen Sie den Grund.
-- Für den zweiten Termin sammelt **Folgeauftrag anlegen** im Menü des Auftrags die nicht bestandenen und ausgelassenen Messstellen.
+- Für den zweiten Termin sammelt **Folgeauftrag anlegen** im Menü des abgeschlossenen Auftrags die nicht bestandenen und ausgelassenen Messstellen.
 
 ## Spätere Änderungen
 

@@ -40,8 +40,8 @@ The value that you see is the one that is tested. 54.95 °C is shown as 55.0 °C
     markdown: `
 ## Die fünf Ergebnisse
 
-- **Bestanden**: Jeder Grenzwert wurde gemessen und eingehalten, jede Sichtprüfung war in Ordnung.
-- **Nicht bestanden**: Ein Grenzwert wurde verfehlt oder eine Sichtprüfung ergab einen Mangel.
+- **Bestanden** (kurz „i. O.“): Jeder Grenzwert wurde gemessen und eingehalten, jede Sichtprüfung war in Ordnung.
+- **Nicht bestanden** („nicht i. O.“): Ein Grenzwert wurde verfehlt oder eine Sichtprüfung ergab einen Mangel.
 - **Unvollständig**: Etwas ließ sich nicht bewerten, etwa weil eine Messung vorzeitig gestoppt wurde.
 - **Erfasst**: Der Wert ist dokumentiert, hat aber keinen Grenzwert.
 - **Ausgelassen**: nicht gemessen, mit Ihrem Grund. Das zählt nie als bestanden.

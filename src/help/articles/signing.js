@@ -36,7 +36,7 @@ Open its report and choose **Reopen** in the menu. All measurements stay. Make y
 ## Einen Auftrag abschließen
 
 1. Messen Sie jede Messstelle oder lassen Sie sie aus. Tippen Sie dann auf **Unterschreiben**.
-2. Gehen Sie die Ergebnisse mit dem Kunden durch. **Prüfen** zeigt alle Messstellen.
+2. Gehen Sie die Ergebnisse mit dem Kunden durch. **Übersicht** zeigt alle Messstellen.
 3. Es unterschreiben Sie, der Kunde oder beide. Zu jeder Unterschrift gehört der **Name in Druckschrift**.
 4. Tippen Sie auf **Auftrag abschließen** und lassen Sie die App offen, während das Protokoll entsteht.
 5. Versenden Sie es mit **Teilen** oder per **E-Mail**. Der Ansprechpartner des Kunden ist dort schon eingetragen.

@@ -109,7 +109,7 @@ describe("a gas tightness test with a sensor", () => {
     ["the procedure", "Gas tightness test Based on DVGW G 600 (TRGI 2018) Version 1"],
     ["the parameters", "Pipe section: Meter to boiler · Pipe volume: Under 100 l · Test medium: Air"],
     ["the inspections", "Are all joints free of leaks? Yes."],
-    ["the statistics", "Stabilisation (not judged): Min 160.0 hPa · Mean 160.0 hPa · Max 160.0 hPa"],
+    ["the statistics", "Stabilisation (not evaluated): Min 160.0 hPa · Mean 160.0 hPa · Max 160.0 hPa"],
     ["the zero offset", "Zero offset: -0.2 hPa"],
     ["the interruption", "Partial data · Gap: 20 s to 100 s"],
     ["the value's sensor", "Sensor · TESS 5600 · Serial 4711 · 601 samples"],
