@@ -6,9 +6,7 @@ import { getTimestamp } from "./getTimestamp";
 import { getJobRow } from "./jobLifeCycle";
 import { createPointCopy, insertJobPoints, listBuildingPointCopies } from "./jobPointCopies";
 import { listJobPoints } from "./jobPoints";
-import { getSettings, updateSettings } from "./settings";
-
-const MAX_RECENT_TEMPLATE_COUNT = 5;
+import { addRecentTemplate, getSettings, updateSettings } from "./settings";
 
 /** Inserts a draft for the remembered technician. */
 async function insertJob(connection, fields, pointCopies) {
@@ -29,15 +27,9 @@ async function insertJob(connection, fields, pointCopies) {
   return { jobId, jobPointId };
 }
 
-async function rememberTemplate(connection, templateId) {
-  const { recentTemplateIds } = await getSettings(connection);
-  const templateIds = [...new Set([templateId, ...recentTemplateIds])];
-  await updateSettings(connection, { recentTemplateIds: templateIds.slice(0, MAX_RECENT_TEMPLATE_COUNT) });
-}
-
 /** Creates a draft with one ad-hoc point and returns `{ jobId, jobPointId }`. */
 export async function createQuickJob(connection, { location, ...point }) {
-  await rememberTemplate(connection, point.templateId);
+  await addRecentTemplate(connection, point.templateId);
   return insertJob(connection, { mode: "quick", location }, [createPointCopy(point)]);
 }
 

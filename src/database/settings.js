@@ -12,6 +12,8 @@ const DEFAULT_SETTINGS = {
   lastBackupAt: null,
 };
 
+const MAX_RECENT_TEMPLATE_COUNT = 5;
+
 export async function getSettings(connection) {
   const rows = await connection.getAll("SELECT key, json_value FROM settings");
   return { ...DEFAULT_SETTINGS, ...Object.fromEntries(rows.map((row) => [row.key, JSON.parse(row.jsonValue)])) };
@@ -23,5 +25,19 @@ export async function updateSettings(connection, changes) {
       key,
       JSON.stringify(value),
     ]);
+  }
+}
+
+export async function addRecentTemplate(connection, templateId) {
+  const { recentTemplateIds } = await getSettings(connection);
+  const templateIds = [...new Set([templateId, ...recentTemplateIds])];
+  await updateSettings(connection, { recentTemplateIds: templateIds.slice(0, MAX_RECENT_TEMPLATE_COUNT) });
+}
+
+/** Sets the default technician, unless there is one. */
+export async function initializeDefaultTechnician(connection, technicianName) {
+  const settings = await getSettings(connection);
+  if (!settings.technicianName) {
+    await updateSettings(connection, { technicianName });
   }
 }

@@ -31,6 +31,15 @@ describe("the picker", () => {
     expect(screen.getAllByLabelText(/^Details:/)[1]).toHaveAccessibleName("Details: Draught");
   });
 
+  test("lists a chosen procedure first before any job uses it", async () => {
+    await openForm();
+    await chooseProcedure("Draught");
+
+    await pressButton(/^Procedure:/);
+
+    expect(screen.getAllByLabelText(/^Details:/)[0]).toHaveAccessibleName("Details: Draught");
+  });
+
   test("filters by trade", async () => {
     await openForm();
     await pressButton(/^Procedure:/);

@@ -2,9 +2,10 @@ import { useDialogs } from "../../components/dialogs/useDialogs";
 import { SelectField } from "../../components/forms/SelectField";
 import { IconTile } from "../../components/IconTile";
 import { useIsNarrowWindow } from "../../components/layout/useIsNarrowWindow";
-import { getSettings } from "../../database/settings";
+import { addRecentTemplate, getSettings } from "../../database/settings";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { describeReference } from "../../procedures/describeEvaluation";
+import { useDatabaseMutation } from "../../state/useAction";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 import { QUANTITY_STYLES } from "../../theme/tokens";
 import { ProcedurePickerDialog } from "./ProcedurePickerDialog";
@@ -13,6 +14,7 @@ export function TemplateField({ template, onChange }) {
   const localizer = useLocalizer();
   const { openDialog } = useDialogs();
   const { data: settings } = useDatabaseQuery(getSettings);
+  const recentTemplateMutation = useDatabaseMutation(addRecentTemplate);
   const hasIcon = !useIsNarrowWindow();
 
   async function selectTemplate() {
@@ -22,6 +24,7 @@ export function TemplateField({ template, onChange }) {
     });
     if (selectedTemplate && selectedTemplate.id !== template.id) {
       onChange(selectedTemplate);
+      await recentTemplateMutation.run(selectedTemplate.id);
     }
   }
 

@@ -1,10 +1,18 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
+import { initializeDefaultTechnician } from "../../database/settings";
 import { finishJob } from "../../reports/finishJob";
 import { storeSignatures } from "../../reports/signatureFiles";
 import { useAppContext } from "../../state/AppContext";
 import { playHaptic } from "../../utils/haptics";
 import { useReportTask } from "./useReportTask";
+
+async function storeTechnicianName(database, drafts) {
+  const technician = drafts.find(({ role }) => role === "technician");
+  if (technician) {
+    await database.write((connection) => initializeDefaultTechnician(connection, technician.signerName));
+  }
+}
 
 /** Returns `{ run, isRunning, hasFailed }`; `run(drafts)` stores the signatures and writes the report. */
 export function useFinishJob(jobId) {
@@ -20,6 +28,7 @@ export function useFinishJob(jobId) {
     setHasFailed(false);
     try {
       await storeSignatures(context, jobId, drafts);
+      await storeTechnicianName(context.database, drafts);
       await chartCaptureStore.getState().captureMissingCharts(jobId, { signal, onProgress: onChartProgress });
       onProgress({ fraction: 0 });
       await finishJob(context, jobId, { signal, onProgress });
