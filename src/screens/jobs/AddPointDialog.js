@@ -9,6 +9,7 @@ import { SegmentedControl } from "../../components/SegmentedControl";
 import { addPointToJob } from "../../database/jobPointAddition";
 import { formatLocationPath } from "../../domain/text";
 import { useLocalizer } from "../../locales/useLocalizer";
+import { getTemplate } from "../../procedures/templates";
 import { useMessageStore } from "../../state/AppContext";
 import { useDatabaseMutation } from "../../state/useAction";
 import { createRequiredTextSchema } from "../../utils/formSchemas";
@@ -34,8 +35,11 @@ function LocationField({ locationPath, depth, onChange }) {
   return <SelectField label={label} value={formatLocation(depth)} onPress={chooseLocation} />;
 }
 
-/** Adds a point, or a room with its first point, at or above `locationPath`. It closes with true once it has. */
-export function AddPointDialog({ jobId, locationPath, onClose }) {
+/**
+ * Adds a point, or a room with its first point, at or above `locationPath`. It closes with true once it has.
+ * `templateId` preselects the procedure.
+ */
+export function AddPointDialog({ jobId, locationPath, templateId, onClose }) {
   const localizer = useLocalizer();
   const { t } = localizer;
   const showSuccess = useMessageStore((state) => state.showSuccess);
@@ -44,8 +48,9 @@ export function AddPointDialog({ jobId, locationPath, onClose }) {
   const availablePath = kind === "room" ? locationPath.filter((node) => node.kind !== "room") : locationPath;
   const selectedPath = availablePath.slice(0, depth);
   const roomShape = kind === "room" ? { roomName: createRequiredTextSchema(localizer) } : {};
+  const defaultPoint = templateId ? { templateId, name: localizer.localizeText(getTemplate(templateId).title) } : {};
   const form = useForm({
-    defaultValues: { ...getPointFormValues({}, localizer), roomName: "" },
+    defaultValues: { ...getPointFormValues(defaultPoint, localizer), roomName: "" },
     resolver: zodResolver(createPointSchema(localizer).extend(roomShape)),
   });
   const addition = useDatabaseMutation(addPointToJob);

@@ -3,12 +3,12 @@ import { useAction } from "../../state/useAction";
 import { CancellationError } from "../../utils/cancellation";
 import { AddPointDialog } from "./AddPointDialog";
 
-/** Returns `addPointHere({ jobId, locationPath })`, which resolves to whether a point was added. It does not navigate. */
+/** Returns `addPointHere({ jobId, locationPath, templateId? })`, which resolves to whether a point was added. */
 export function useAddPointHere() {
   const { openDialog } = useDialogs();
 
-  const addAction = useAction(async ({ jobId, locationPath }) => {
-    if (!(await openDialog(AddPointDialog, { jobId, locationPath }))) {
+  const addAction = useAction(async ({ jobId, locationPath, templateId }) => {
+    if (!(await openDialog(AddPointDialog, { jobId, locationPath, templateId }))) {
       throw new CancellationError();
     }
   });

@@ -46,7 +46,7 @@ export function AreaActions({ jobId, area, onDone }) {
   }
 
   async function addPoint() {
-    if (await addPointHere({ jobId, locationPath: area.locationPath })) {
+    if (await addPointHere({ jobId, locationPath: area.locationPath, templateId: area.jobPoints[0].templateId })) {
       onDone();
     }
   }
