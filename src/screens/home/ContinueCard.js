@@ -4,19 +4,17 @@ import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { OutcomeBar } from "../../components/OutcomeBar";
 import { Touchable } from "../../components/Touchable";
-import { formatLocationPath } from "../../domain/text";
+import { formatLocationPath, joinParts } from "../../domain/text";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { getProgressValues } from "../jobs/describeJob";
 import { JobBadge } from "../jobs/JobBadge";
 import { useJobNavigation } from "../jobs/useJobNavigation";
 
-function describeNextStep(job, resumePoint, { t }) {
+function describeNextStep(resumePoint, { t }) {
   if (!resumePoint) {
     return t("home:nextSignature");
   }
-  return t("home:nextLocation", {
-    location: formatLocationPath(resumePoint.locationPath) || job.location || resumePoint.name,
-  });
+  return t("home:nextLocation", { location: formatLocationPath(resumePoint.locationPath) || resumePoint.name });
 }
 
 /** The job that was worked on last. `resumePoint` is null when only the signatures are missing. */
@@ -37,7 +35,7 @@ export function ContinueCard({ job, resumePoint }) {
             {job.title}
           </AppText>
           <AppText variant="caption" numberOfLines={2}>
-            {describeNextStep(job, resumePoint, localizer)}
+            {joinParts([job.location, describeNextStep(resumePoint, localizer)], "\n")}
           </AppText>
         </View>
         <OutcomeBar outcomeCounts={job.outcomeCounts} />

@@ -26,7 +26,8 @@ export function useJobMenu(job) {
       subtitle: job.customerName,
       value: chooseCustomer,
     },
-    {
+    // An import never replaces a job, so one that was sent unfinished could not come back with its results.
+    isJobFinished(job) && {
       icon: "paper-plane",
       title: t("jobs:menu.send"),
       value: () => navigation.navigate("SendData", { jobId: job.id }),

@@ -9,6 +9,7 @@ import { ThemeScope, useTheme } from "../../theme/ThemeScope";
 import { RunnerStoreContext } from "./RunnerContext";
 import { RunnerDialogHost } from "./dialogs/RunnerDialogHost";
 import { RunnerView } from "./RunnerView";
+import { useEmptyJobCleanup } from "./useEmptyJobCleanup";
 
 // The store keeps itself current, so the samples are not read again after every write.
 const QUERY_OPTIONS = { staleTime: "static" };
@@ -22,6 +23,7 @@ export function RunnerScreen({ route }) {
   const { scheme } = useTheme();
   const isFocused = useIsFocused();
   const query = useDatabaseQuery(getInitialRunnerState, [route.params.jobPointId], QUERY_OPTIONS);
+  useEmptyJobCleanup(route.params.jobId);
 
   return (
     <ThemeScope scheme="dark" className="flex-1 bg-background">

@@ -8,6 +8,7 @@ import { getTotalCount } from "../../domain/outcomes";
 import { SIGNATURE_ROLES } from "../../domain/signatureStrokes";
 import { joinParts } from "../../domain/text";
 import { useLocalizer } from "../../locales/useLocalizer";
+import { QuickJobCard } from "../jobs/QuickJobCard";
 import { FinishFooter } from "./FinishFooter";
 import { OutcomeSummary } from "./OutcomeSummary";
 import { SignatureCard } from "./SignatureCard";
@@ -47,6 +48,11 @@ export function SigningForm({ job, signatures }) {
           outcomeCounts={job.outcomeCounts}
           action={{ label: t("signing:review"), disabled: finish.isRunning, onPress: openOverview }}
         />
+        {job.mode === "quick" && !isShortWindow && (
+          <View className={finish.isRunning ? "pointer-events-none" : "pointer-events-auto"}>
+            <QuickJobCard job={job} />
+          </View>
+        )}
         {isReady ? (
           <View className={isShortWindow ? "flex-row gap-3" : "gap-3"}>
             {SIGNATURE_ROLES.map((role) => (

@@ -11,6 +11,7 @@ import { useLocalizer } from "../../../locales/useLocalizer";
 import { useAction } from "../../../state/useAction";
 import { useDatabaseQuery } from "../../../state/useDatabaseQuery";
 import { describePointCount } from "../describeJob";
+import { QuickJobCard } from "../QuickJobCard";
 import { useAddPointHere } from "../useAddPointHere";
 import { useJobMenu } from "../useJobMenu";
 import { useJobNavigation } from "../useJobNavigation";
@@ -18,7 +19,6 @@ import { AreaDialog } from "./AreaDialog";
 import { OverviewAction } from "./OverviewAction";
 import { OverviewHeader } from "./OverviewHeader";
 import { OverviewList } from "./OverviewList";
-import { QuickJobActions } from "./QuickJobActions";
 
 function JobOverview({ job, jobPoints, resumePoint }) {
   const localizer = useLocalizer();
@@ -63,7 +63,7 @@ function JobOverview({ job, jobPoints, resumePoint }) {
         ListHeaderComponent={
           <OverviewHeader job={job} outcomeFilter={outcomeFilter} onFilterChange={setOutcomeFilter} />
         }
-        ListFooterComponent={job.mode === "quick" ? <QuickJobActions job={job} onAddPoint={addPoint} /> : null}
+        ListFooterComponent={job.mode === "quick" ? <QuickJobCard job={job} onAddPoint={addPoint} /> : null}
         ListEmptyComponent={
           <EmptyState
             illustration="search"
