@@ -21,7 +21,9 @@ import { useBuildingMenu } from "./useBuildingMenu";
 function BuildingFooter({ building, onAdd, onGenerate }) {
   const { t } = useLocalizer();
   const navigation = useNavigation();
-  const openNewJob = () => navigation.navigate("NewJob", { customerId: building.customerId, buildingId: building.id });
+  // The user may have come from the New job form to plan this building.
+  const openNewJob = () =>
+    navigation.navigate("NewJob", { customerId: building.customerId, buildingId: building.id }, { pop: true });
 
   return (
     <View className="flex-row flex-wrap gap-2.5">

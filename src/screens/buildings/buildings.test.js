@@ -1,15 +1,25 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { createSampleBuilding } from "../../../dev/sampleData/sampleBuildings";
 import { createTestEnvironment } from "../../../test/support/createTestEnvironment";
-import { enterText, pressButton, pressControl, renderApp, waitUntilSettled } from "../../../test/support/renderApp";
+import {
+  enterText,
+  openScreen,
+  pressButton,
+  pressControl,
+  renderApp,
+  waitUntilSettled,
+} from "../../../test/support/renderApp";
 import { listTreeNames } from "../../../test/support/structureScreen";
 
 let environment;
+let buildingId;
 
 beforeEach(async () => {
   environment = await createTestEnvironment();
   const points = [{ name: "Tap", templateId: "general-temperature" }];
-  await environment.database.write((connection) => createSampleBuilding(connection, { roomNames: [], points }));
+  buildingId = await environment.database.write((connection) =>
+    createSampleBuilding(connection, { roomNames: [], points }),
+  );
   await renderApp(environment);
   await pressControl("tab", "Buildings");
   await pressButton("Lindenallee 14");
@@ -169,5 +179,31 @@ describe("building", () => {
     await pressButton("Delete");
 
     expect(screen.getByText("No buildings yet")).toBeOnTheScreen();
+  });
+});
+
+describe("navigation", () => {
+  test("New job selects the building's points", async () => {
+    await pressButton("New job");
+
+    expect(screen.getByText("1 of 1 point selected")).toBeVisible();
+  });
+
+  test("New job returns to a form that is already open", async () => {
+    await pressButton("New job");
+    await enterText("Technician (optional)", "K. Berg");
+    await openScreen("Building", { buildingId });
+
+    await pressButton("New job");
+
+    expect(screen.getByLabelText("Technician (optional)")).toHaveDisplayValue("K. Berg");
+  });
+
+  test("Send to another phone offers the building's file", async () => {
+    await pressButton("More actions");
+
+    await pressButton(/^Send to another phone/);
+
+    expect(screen.getByText(/^The file holds this building/)).toBeVisible();
   });
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
@@ -82,7 +83,9 @@ function NewJobForm({ defaultValues }) {
 
 export function NewJobScreen({ route }) {
   const { t } = useLocalizer();
-  const query = useDatabaseQuery(getNewJobDefaults, [route.params ?? {}]);
+  // Returning from the Building screen changes the route's parameters, which must not reset the form.
+  const [initialParams] = useState(route.params ?? {});
+  const query = useDatabaseQuery(getNewJobDefaults, [initialParams]);
 
   return (
     <QueryScreen query={query} title={t("jobs:newJob.title")}>
