@@ -11,6 +11,7 @@ import { AreaTile } from "./AreaTile";
 import { JobPointRow } from "./JobPointRow";
 import { groupJobPointsByLevel } from "./overviewLevels";
 import { createOverviewRows, TILE_GAP_PT } from "./overviewRows";
+import { useScrollToArea } from "./useScrollToArea";
 
 const CARD_PADDING_PT = 14;
 
@@ -51,6 +52,7 @@ export function OverviewList({ jobPoints, outcomeFilter, currentAreaId, onOpenAr
     () => createOverviewRows(levels, outcomeFilter, { contentWidth, fontScale, stateLength }),
     [levels, outcomeFilter, contentWidth, fontScale, stateLength],
   );
+  const scrollProps = useScrollToArea(rows, currentAreaId);
 
   function renderRow({ item: { type, isLast, level, jobPoint, areas, columnCount } }) {
     return (
@@ -76,6 +78,7 @@ export function OverviewList({ jobPoints, outcomeFilter, currentAreaId, onOpenAr
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={renderRow}
+      {...scrollProps}
       {...listProps}
     />
   );
