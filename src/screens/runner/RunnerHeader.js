@@ -1,13 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { use } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { IconButton } from "../../components/IconButton";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { useIsNarrowWindow } from "../../components/layout/useIsNarrowWindow";
 import { formatLocationPath } from "../../domain/text";
 import { SensorPill } from "../sensor/SensorPill";
 import { JobProgress } from "./JobProgress";
 import { JobContext, useRunnerStore } from "./RunnerContext";
+
+// The gutters, the exit button and a sensor pill with its status text.
+const CONTROLS_WIDTH_PT = 218;
+// The mean advance of Inter at the size of the title.
+const TITLE_CHARACTER_WIDTH_PT = 9.5;
 
 function ExitButton({ job }) {
   const { t } = useTranslation("runner");
@@ -27,6 +33,9 @@ function ExitButton({ job }) {
 export function RunnerHeader() {
   const jobPoint = useRunnerStore((state) => state.jobPoint);
   const job = use(JobContext);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
+  const isTitleLong = jobPoint.name.length * TITLE_CHARACTER_WIDTH_PT * fontScale > width - CONTROLS_WIDTH_PT;
 
   return (
     <View className="pb-1">
@@ -34,7 +43,7 @@ export function RunnerHeader() {
         leading={<ExitButton job={job} />}
         title={jobPoint.name}
         subtitle={formatLocationPath(jobPoint.locationPath) || job.location || job.buildingName}
-        trailing={<SensorPill isCompact />}
+        trailing={<SensorPill isCompact prefersIcon={isNarrowWindow || isTitleLong} />}
       />
       <JobProgress outcomeCounts={job.outcomeCounts} tone="primary" />
     </View>

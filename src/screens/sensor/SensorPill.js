@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
-import { useIsNarrowWindow } from "../../components/layout/useIsNarrowWindow";
 import { Touchable } from "../../components/Touchable";
 import { joinParts } from "../../domain/text";
 import { useSensorStore } from "../../state/AppContext";
@@ -15,8 +14,11 @@ import { StatusMark } from "./StatusMark";
 // Below this window width, at the default text size, a title leaves no space for both the name and the battery level.
 const MIN_NAME_WINDOW_WIDTH_PT = 375;
 
-/** The connection status, as a button that opens the Sensor screen. `isCompact` prefers the battery level to the name. */
-export function SensorPill({ isCompact = false }) {
+/**
+ * The connection status, as a button that opens the Sensor screen. `isCompact` prefers the battery level to the name,
+ * and `prefersIcon` replaces the name or status text with an icon.
+ */
+export function SensorPill({ isCompact = false, prefersIcon = false }) {
   const { t } = useTranslation("sensor");
   const { scheme } = useTheme();
   const { width, fontScale } = useWindowDimensions();
@@ -26,7 +28,7 @@ export function SensorPill({ isCompact = false }) {
   const battery = useSensorStore(selectCurrentBattery);
   const statusText = t(`status.${connectionStatus}`);
   const title = connectionStatus === "connected" ? deviceName.split(" ")[0] : statusText;
-  const hasIconOnly = useIsNarrowWindow() && isCompact && battery === null;
+  const hasIconOnly = prefersIcon && battery === null;
   const hasTitle = battery === null ? !hasIconOnly : !isCompact && width / fontScale >= MIN_NAME_WINDOW_WIDTH_PT;
 
   return (
