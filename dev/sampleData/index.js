@@ -1,5 +1,6 @@
 import { archiveDataSets } from "./sets/archiveDataSets";
 import { backupDataSets } from "./sets/backupDataSets";
+import { benchmarkDataSets } from "./sets/benchmarkDataSets";
 import { buildingDataSets } from "./sets/buildingDataSets";
 import { jobDataSets } from "./sets/jobDataSets";
 import { reportDataSets } from "./sets/reportDataSets";
@@ -11,6 +12,7 @@ import { sensorDataSets } from "./sets/sensorDataSets";
 export const SAMPLE_DATA_SETS = {
   ...archiveDataSets,
   ...backupDataSets,
+  ...benchmarkDataSets,
   ...buildingDataSets,
   ...jobDataSets,
   ...reportDataSets,

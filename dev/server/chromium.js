@@ -13,8 +13,17 @@ function findExecutable() {
   return executablePath;
 }
 
-function launchChromium() {
-  return chromium.launch({ executablePath: findExecutable(), args: ["--disable-gpu", "--disable-quic"] });
+function getLaunchOptions() {
+  return { executablePath: findExecutable(), args: ["--disable-gpu", "--disable-quic"] };
 }
 
-module.exports = { launchChromium };
+function launchChromium() {
+  return chromium.launch(getLaunchOptions());
+}
+
+/** Launches a browser with one context, whose storage is a temporary directory instead of memory. */
+function launchPersistentContext(contextOptions) {
+  return chromium.launchPersistentContext("", { ...getLaunchOptions(), ...contextOptions });
+}
+
+module.exports = { launchChromium, launchPersistentContext };

@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import { fileURLToPath } from "node:url";
 import serveStatic from "serve-static";
-import { launchChromium } from "../../dev/server/chromium.js";
+import { launchChromium, launchPersistentContext } from "../../dev/server/chromium.js";
 import { handlePreviewRequest } from "../../dev/server/handlePreviewRequest.js";
 import { createAppDriver } from "./createAppDriver.js";
 
@@ -23,12 +23,22 @@ export async function startPreview() {
   const server = await startServer();
   const browser = await launchChromium();
   const url = process.env.PREVIEW_URL ?? `http://127.0.0.1:${server.address().port}`;
+  const persistentContexts = [];
+
+  async function openPersistentPage(options) {
+    const context = await launchPersistentContext(options);
+    persistentContexts.push(context);
+    return context.newPage();
+  }
 
   return {
-    /** Opens an empty installation. `contextOptions` are those of Playwright's `newContext`. */
-    async openApp({ isDevPanelHidden = true, ...contextOptions } = {}) {
+    /**
+     * Opens an empty installation. `contextOptions` are those of Playwright's `newContext`. A large database needs
+     * `isPersistent`, because writing it to Chromium's in-memory file system takes minutes.
+     */
+    async openApp({ isDevPanelHidden = true, isPersistent = false, ...contextOptions } = {}) {
       const options = { ...DEFAULT_CONTEXT_OPTIONS, ...contextOptions };
-      const page = await browser.newPage(options);
+      const page = await (isPersistent ? openPersistentPage(options) : browser.newPage(options));
       const app = createAppDriver(page, options.locale);
       await page.addInitScript(`globalThis.isDevPanelHidden = ${isDevPanelHidden}`);
       // Keeps a development server from reloading the page when a file changes.
@@ -39,6 +49,7 @@ export async function startPreview() {
     },
 
     async close() {
+      await Promise.all(persistentContexts.map((context) => context.close()));
       await browser.close();
       server.close();
     },
