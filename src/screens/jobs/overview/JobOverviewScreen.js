@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { useDialogs } from "../../../components/dialogs/useDialogs";
 import { EmptyState } from "../../../components/EmptyState";
 import { IconButton } from "../../../components/IconButton";
@@ -27,7 +27,8 @@ function JobOverview({ job, jobPoints, resumePoint }) {
   const { openJobPoint } = useJobNavigation();
   const openMenu = useJobMenu(job);
   const addPointHere = useAddPointHere();
-  const [outcomeFilter, setOutcomeFilter] = useState("all");
+  const [selectedFilter, setSelectedFilter] = useState("all");
+  const outcomeFilter = useDeferredValue(selectedFilter);
 
   const areaAction = useAction(async (area) => {
     const jobPoint = await openDialog(AreaDialog, { job, area });
@@ -43,7 +44,7 @@ function JobOverview({ job, jobPoints, resumePoint }) {
   const emptyAction =
     outcomeFilter === "all"
       ? { label: t("jobs:menu.addPoint"), icon: "add", onPress: addPoint }
-      : { label: t("jobs:overview.showAll"), variant: "tinted", onPress: () => setOutcomeFilter("all") };
+      : { label: t("jobs:overview.showAll"), variant: "tinted", onPress: () => setSelectedFilter("all") };
 
   return (
     <StackScreen
@@ -61,7 +62,7 @@ function JobOverview({ job, jobPoints, resumePoint }) {
         onOpenArea={areaAction.run}
         onOpenPoint={openJobPoint}
         ListHeaderComponent={
-          <OverviewHeader job={job} outcomeFilter={outcomeFilter} onFilterChange={setOutcomeFilter} />
+          <OverviewHeader job={job} outcomeFilter={selectedFilter} onFilterChange={setSelectedFilter} />
         }
         ListFooterComponent={job.mode === "quick" ? <QuickJobCard job={job} onAddPoint={addPoint} /> : null}
         ListEmptyComponent={

@@ -1,7 +1,8 @@
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { ScreenList } from "../../../components/layout/ScreenList";
+import { useStableCallback } from "../../../components/useStableCallback";
 import { formatLocationPath } from "../../../domain/text";
 import { useLocalizer } from "../../../locales/useLocalizer";
 import { COLUMN_WIDTH_PT, GUTTER_PT } from "../../../theme/tokens";
@@ -15,7 +16,7 @@ import { useScrollToArea } from "./useScrollToArea";
 
 const CARD_PADDING_PT = 14;
 
-function LevelHeader({ level }) {
+const LevelHeader = memo(function LevelHeader({ level }) {
   const { t } = useLocalizer();
 
   return (
@@ -26,9 +27,9 @@ function LevelHeader({ level }) {
       <AppText variant="caption">{t("jobs:overview.progress", getProgressValues(level.outcomeCounts))}</AppText>
     </View>
   );
-}
+});
 
-function TileRow({ areas, columnCount, currentAreaId, onOpenArea }) {
+const TileRow = memo(function TileRow({ areas, columnCount, currentAreaId, onOpenArea }) {
   return (
     <View className="flex-row" style={{ paddingHorizontal: CARD_PADDING_PT - TILE_GAP_PT / 2 }}>
       {areas.map((area, columnIndex) => (
@@ -39,7 +40,7 @@ function TileRow({ areas, columnCount, currentAreaId, onOpenArea }) {
       ))}
     </View>
   );
-}
+});
 
 /** One card for each floor, with rows for its own points and tiles for its units or rooms. */
 export function OverviewList({ jobPoints, outcomeFilter, currentAreaId, onOpenArea, onOpenPoint, ...listProps }) {
@@ -52,6 +53,7 @@ export function OverviewList({ jobPoints, outcomeFilter, currentAreaId, onOpenAr
     () => createOverviewRows(levels, outcomeFilter, { contentWidth, fontScale, stateLength }),
     [levels, outcomeFilter, contentWidth, fontScale, stateLength],
   );
+  const openArea = useStableCallback(onOpenArea);
   const scrollProps = useScrollToArea(rows, currentAreaId);
 
   function renderRow({ item: { type, isLast, level, jobPoint, areas, columnCount } }) {
@@ -66,7 +68,7 @@ export function OverviewList({ jobPoints, outcomeFilter, currentAreaId, onOpenAr
         {type === "header" && <LevelHeader level={level} />}
         {type === "point" && <JobPointRow jobPoint={jobPoint} onPress={() => onOpenPoint(jobPoint)} />}
         {type === "tiles" && (
-          <TileRow areas={areas} columnCount={columnCount} currentAreaId={currentAreaId} onOpenArea={onOpenArea} />
+          <TileRow areas={areas} columnCount={columnCount} currentAreaId={currentAreaId} onOpenArea={openArea} />
         )}
       </View>
     );
