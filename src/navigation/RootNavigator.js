@@ -19,7 +19,7 @@ const STACK_OPTIONS = { ...SCREEN_OPTIONS, fullScreenGestureEnabled: false };
 function TabNavigator() {
   return (
     <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}>
-      {TAB_ROUTES.map(([name, component]) => (
+      {Object.entries(TAB_ROUTES).map(([name, component]) => (
         <Tabs.Screen key={name} name={name} component={component} />
       ))}
     </Tabs.Navigator>
@@ -39,7 +39,7 @@ export function RootNavigator({ navigationRef }) {
       <DialogProvider Overlay={MessageHost}>
         <Stack.Navigator screenOptions={STACK_OPTIONS}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          {STACK_ROUTES.map(([name, component]) => (
+          {Object.entries(STACK_ROUTES).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))}
         </Stack.Navigator>

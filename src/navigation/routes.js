@@ -1,32 +1,62 @@
-import { archiveRoutes } from "../screens/archive/routes";
-import { backupRoutes } from "../screens/backup/routes";
-import { buildingsRoutes } from "../screens/buildings/routes";
-import { customersRoutes } from "../screens/customers/routes";
-import { homeRoutes } from "../screens/home/routes";
-import { jobsRoutes } from "../screens/jobs/routes";
-import { photosRoutes } from "../screens/photos/routes";
-import { resultRoutes } from "../screens/result/routes";
-import { runnerRoutes } from "../screens/runner/routes";
-import { sensorRoutes } from "../screens/sensor/routes";
-import { settingsRoutes } from "../screens/settings/routes";
-import { signingRoutes } from "../screens/signing/routes";
-import { supportRoutes } from "../screens/support/routes";
+import { ArchiveScreen } from "../screens/archive/ArchiveScreen";
+import { SendDataScreen } from "../screens/backup/SendDataScreen";
+import { BuildingEditorScreen } from "../screens/buildings/BuildingEditorScreen";
+import { BuildingScreen } from "../screens/buildings/BuildingScreen";
+import { BuildingsScreen } from "../screens/buildings/BuildingsScreen";
+import { PointEditorScreen } from "../screens/buildings/PointEditorScreen";
+import { StructureGeneratorScreen } from "../screens/buildings/StructureGeneratorScreen";
+import { CustomerEditorScreen } from "../screens/customers/CustomerEditorScreen";
+import { CustomerScreen } from "../screens/customers/CustomerScreen";
+import { CustomersScreen } from "../screens/customers/CustomersScreen";
+import { HomeScreen } from "../screens/home/HomeScreen";
+import { JobListScreen } from "../screens/jobs/JobListScreen";
+import { NewJobScreen } from "../screens/jobs/newJob/NewJobScreen";
+import { JobOverviewScreen } from "../screens/jobs/overview/JobOverviewScreen";
+import { QuickMeasurementScreen } from "../screens/jobs/quick/QuickMeasurementScreen";
+import { CameraScreen } from "../screens/photos/CameraScreen";
+import { PhotoViewerScreen } from "../screens/photos/PhotoViewerScreen";
+import { PointResultScreen } from "../screens/result/PointResultScreen";
+import { RunnerScreen } from "../screens/runner/RunnerScreen";
+import { SensorScreen } from "../screens/sensor/SensorScreen";
+import { LetterheadScreen } from "../screens/settings/LetterheadScreen";
+import { SettingsScreen } from "../screens/settings/SettingsScreen";
+import { ReportPreviewScreen } from "../screens/signing/ReportPreviewScreen";
+import { SigningScreen } from "../screens/signing/SigningScreen";
+import { ArticleScreen } from "../screens/support/ArticleScreen";
+import { SupportScreen } from "../screens/support/SupportScreen";
 
-const { Home, Customers, Buildings, Archive, Support, ...stackRoutes } = {
-  ...archiveRoutes,
-  ...backupRoutes,
-  ...buildingsRoutes,
-  ...customersRoutes,
-  ...homeRoutes,
-  ...jobsRoutes,
-  ...photosRoutes,
-  ...resultRoutes,
-  ...runnerRoutes,
-  ...sensorRoutes,
-  ...settingsRoutes,
-  ...signingRoutes,
-  ...supportRoutes,
+export const TAB_ROUTES = {
+  Home: HomeScreen,
+  Customers: CustomersScreen,
+  Buildings: BuildingsScreen,
+  Archive: ArchiveScreen,
+  Support: SupportScreen,
 };
 
-export const TAB_ROUTES = Object.entries({ Home, Customers, Buildings, Archive, Support });
-export const STACK_ROUTES = Object.entries(stackRoutes);
+/** The screens above the tabs, each with its route parameters. A `?` marks an optional parameter. */
+export const STACK_ROUTES = {
+  Customer: CustomerScreen, // { customerId }
+  CustomerEditor: CustomerEditorScreen, // { customerId? }
+  Building: BuildingScreen, // { buildingId }
+  BuildingEditor: BuildingEditorScreen, // { buildingId?, customerId? }
+  PointEditor: PointEditorScreen, // { buildingId, nodeId, pointId? }
+  StructureGenerator: StructureGeneratorScreen, // { buildingId, parentId? }
+
+  QuickMeasurement: QuickMeasurementScreen,
+  NewJob: NewJobScreen, // { customerId?, buildingId? }
+  JobList: JobListScreen,
+  JobOverview: JobOverviewScreen, // { jobId }
+
+  Sensor: SensorScreen, // { returnOnConnect? }
+  Runner: RunnerScreen, // { jobId, jobPointId }
+  PointResult: PointResultScreen, // { jobId, jobPointId, isNew? }
+  Camera: CameraScreen, // { jobPointId }
+  PhotoViewer: PhotoViewerScreen, // { jobPointId, photoId?, isReadOnly? }
+  Signing: SigningScreen, // { jobId }
+  ReportPreview: ReportPreviewScreen, // { jobId }
+
+  Settings: SettingsScreen,
+  Letterhead: LetterheadScreen,
+  SendData: SendDataScreen, // { buildingId } or { jobId }
+  Article: ArticleScreen, // { articleId, query? }
+};

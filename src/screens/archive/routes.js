@@ -1,3 +1,0 @@
-import { ArchiveScreen } from "./ArchiveScreen";
-
-export const archiveRoutes = { Archive: ArchiveScreen };

@@ -1,3 +1,0 @@
-import { SendDataScreen } from "./SendDataScreen";
-
-export const backupRoutes = { SendData: SendDataScreen };

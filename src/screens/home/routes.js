@@ -1,3 +1,0 @@
-import { HomeScreen } from "./HomeScreen";
-
-export const homeRoutes = { Home: HomeScreen };

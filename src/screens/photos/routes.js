@@ -1,4 +1,0 @@
-import { CameraScreen } from "./CameraScreen";
-import { PhotoViewerScreen } from "./PhotoViewerScreen";
-
-export const photosRoutes = { Camera: CameraScreen, PhotoViewer: PhotoViewerScreen };

@@ -1,3 +1,0 @@
-import { PointResultScreen } from "./PointResultScreen";
-
-export const resultRoutes = { PointResult: PointResultScreen };

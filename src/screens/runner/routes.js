@@ -1,3 +1,0 @@
-import { RunnerScreen } from "./RunnerScreen";
-
-export const runnerRoutes = { Runner: RunnerScreen };

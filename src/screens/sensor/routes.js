@@ -1,3 +1,0 @@
-import { SensorScreen } from "./SensorScreen";
-
-export const sensorRoutes = { Sensor: SensorScreen };

@@ -1,4 +1,0 @@
-import { LetterheadScreen } from "./LetterheadScreen";
-import { SettingsScreen } from "./SettingsScreen";
-
-export const settingsRoutes = { Settings: SettingsScreen, Letterhead: LetterheadScreen };
