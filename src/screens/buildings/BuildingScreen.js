@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
-import { IconButton } from "../../components/IconButton";
 import { QueryScreen, StackScreen } from "../../components/layout/StackScreen";
+import { MenuButton } from "../../components/MenuButton";
 import { getBuildingWithStructure } from "../../database/buildings";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
@@ -68,9 +68,7 @@ function BuildingPlan({ building, structure, refetch }) {
     <StackScreen
       title={t("buildings:title")}
       subtitle={t("buildings:saved")}
-      headerAction={
-        <IconButton icon="ellipsis-horizontal" label={t("common:actions.more")} onPress={openBuildingMenu} />
-      }
+      headerAction={<MenuButton onPress={openBuildingMenu} />}
       footer={
         <BuildingFooter building={building} onAdd={() => addItem(rootRow)} onGenerate={() => openGenerator(rootRow)} />
       }

@@ -7,12 +7,12 @@ import { useAction } from "../../state/useAction";
 import { BUILDING_STYLE } from "./buildingRecordType";
 import { useDeletionConfirmation } from "./useDeletionConfirmation";
 
-function getTreeOptions({ rows, visibleRows, expandAll, collapseAll }, { t }) {
+function getTreeActions({ rows, visibleRows, expandAll, collapseAll }, { t }) {
   const canExpand = visibleRows.length < rows.length;
   const canCollapse = visibleRows.some((row) => row.depth > 0);
   return [
-    canExpand && { icon: "chevron-expand", title: t("buildings:menu.expandAll"), value: expandAll },
-    canCollapse && { icon: "chevron-collapse", title: t("buildings:menu.collapseAll"), value: collapseAll },
+    canExpand && { icon: "chevron-expand", title: t("buildings:menu.expandAll"), onSelect: expandAll },
+    canCollapse && { icon: "chevron-collapse", title: t("buildings:menu.collapseAll"), onSelect: collapseAll },
   ].filter(Boolean);
 }
 
@@ -22,32 +22,31 @@ export function useBuildingMenu(building, tree) {
   const { t } = localizer;
   const navigation = useNavigation();
   const { database } = useAppContext();
-  const { chooseOption } = useDialogs();
-  const confirmDeletion = useDeletionConfirmation();
+  const { showMenu } = useDialogs();
+  const confirmSubtreeDeletion = useDeletionConfirmation();
 
   const sendBuilding = () => navigation.navigate("SendData", { buildingId: building.id });
   const deletion = useAction(async () => {
-    if (await confirmDeletion([building, ...tree.rows])) {
+    if (await confirmSubtreeDeletion([building, ...tree.rows])) {
       await database.write((connection) => deleteBuilding(connection, building.id));
       navigation.goBack();
     }
   });
 
-  return async function openBuildingMenu() {
-    const runAction = await chooseOption({
+  return function openBuildingMenu() {
+    return showMenu({
       ...BUILDING_STYLE,
       title: building.name,
-      options: [
-        ...getTreeOptions(tree, localizer),
+      actions: [
+        ...getTreeActions(tree, localizer),
         {
           icon: "paper-plane",
           title: t("buildings:menu.send"),
           subtitle: t("buildings:menu.sendDetail"),
-          value: sendBuilding,
+          onSelect: sendBuilding,
         },
-        { icon: "trash", tone: "fail", title: t("buildings:menu.delete"), value: deletion.run },
+        { icon: "trash", tone: "fail", title: t("buildings:menu.delete"), onSelect: deletion.run },
       ],
     });
-    await runAction?.();
   };
 }

@@ -5,22 +5,19 @@ import { useLocalizer } from "../../locales/useLocalizer";
 import { useAppContext } from "../../state/AppContext";
 import { DeletionSummary } from "./DeletionSummary";
 
-/** Returns `confirmDeletion(subtreeRows)`, which asks whether to delete the first row and states what goes with it. */
+/** Returns `confirmSubtreeDeletion(subtreeRows)`, which asks whether to delete the first row and states what goes with it. */
 export function useDeletionConfirmation() {
   const { t } = useLocalizer();
   const { database } = useAppContext();
-  const { confirmAction } = useDialogs();
+  const { confirmDeletion } = useDialogs();
 
-  return async function confirmDeletion(subtreeRows) {
+  return async function confirmSubtreeDeletion(subtreeRows) {
     const [{ name }, ...descendants] = subtreeRows;
     const pointIds = subtreeRows.filter(isPoint).map(({ id }) => id);
     const usage = await database.read((connection) => countPointUsage(connection, pointIds));
-    return confirmAction({
-      icon: "trash",
-      tone: "fail",
+    return confirmDeletion({
       title: t("buildings:delete.title", { name }),
       message: t("buildings:delete.irreversible"),
-      confirmLabel: t("common:actions.delete"),
       children: <DeletionSummary descendants={descendants} {...usage} />,
     });
   };

@@ -8,7 +8,7 @@ import { useDatabaseMutation } from "../../state/useAction";
 export function useCustomerDeletion(customer, jobCount) {
   const { t } = useLocalizer();
   const navigation = useNavigation();
-  const { confirmAction, showNotice } = useDialogs();
+  const { confirmDeletion, showNotice } = useDialogs();
   const deletion = useDatabaseMutation(deleteCustomer, { onSuccess: () => navigation.goBack() });
 
   const explainRefusal = () =>
@@ -19,18 +19,15 @@ export function useCustomerDeletion(customer, jobCount) {
       message: t("customers:delete.blockedMessage", { count: customer.buildingCount }),
     });
 
-  async function confirmDeletion() {
-    const isConfirmed = await confirmAction({
-      icon: "trash",
-      tone: "fail",
+  async function requestDeletion() {
+    const isConfirmed = await confirmDeletion({
       title: t("customers:delete.title", { name: customer.name }),
       message: jobCount > 0 ? t("customers:delete.jobsKept", { count: jobCount }) : t("customers:delete.message"),
-      confirmLabel: t("common:actions.delete"),
     });
     if (isConfirmed) {
       await deletion.run(customer.id);
     }
   }
 
-  return customer.buildingCount > 0 ? explainRefusal : confirmDeletion;
+  return customer.buildingCount > 0 ? explainRefusal : requestDeletion;
 }

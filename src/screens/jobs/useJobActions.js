@@ -12,7 +12,7 @@ export function useJobActions(job) {
   const { t } = useLocalizer();
   const navigation = useNavigation();
   const { database, stores } = useAppContext();
-  const { confirmAction } = useDialogs();
+  const { confirmAction, confirmDeletion } = useDialogs();
   const pickCustomer = useCustomerPicker();
   const { showSuccess } = stores.messageStore.getState();
 
@@ -22,7 +22,7 @@ export function useJobActions(job) {
     navigation.reset({ index: routes.length - 1, routes });
   }
 
-  async function confirmReopen() {
+  async function requestRevision() {
     const isConfirmed = await confirmAction({
       icon: "lock-open",
       tone: "warning",
@@ -36,13 +36,10 @@ export function useJobActions(job) {
     }
   }
 
-  async function confirmDelete() {
-    const isConfirmed = await confirmAction({
-      icon: "trash",
-      tone: "fail",
+  async function requestDeletion() {
+    const isConfirmed = await confirmDeletion({
       title: t("jobs:delete.title"),
       message: t(isJobFinished(job) ? "jobs:delete.finishedMessage" : "jobs:delete.message", { title: job.title }),
-      confirmLabel: t("common:actions.delete"),
     });
     if (isConfirmed) {
       await database.write((connection) => deleteJob(connection, job.id));
@@ -67,5 +64,5 @@ export function useJobActions(job) {
   // A PDF that names one customer must not appear in the archive or export of another.
   const canChooseCustomer = job.mode === "quick" && !job.signedHeader?.customer;
 
-  return { confirmReopen, confirmDelete, canChooseCustomer, chooseCustomer, startFollowUp };
+  return { requestRevision, requestDeletion, canChooseCustomer, chooseCustomer, startFollowUp };
 }

@@ -31,15 +31,12 @@ function ThumbnailRow({ photos, selectedIndex, onSelect }) {
 function DeletePhotoButton({ photoId, onDeleted }) {
   const { t } = useLocalizer();
   const { database } = useAppContext();
-  const { confirmAction } = useDialogs();
+  const { confirmDeletion } = useDialogs();
 
   const deleteAction = useAction(async () => {
-    const isConfirmed = await confirmAction({
-      icon: "trash",
-      tone: "fail",
+    const isConfirmed = await confirmDeletion({
       title: t("photos:delete.title"),
       message: t("photos:delete.message"),
-      confirmLabel: t("common:actions.delete"),
     });
     if (isConfirmed) {
       await database.write((connection) => deletePhoto(connection, photoId));

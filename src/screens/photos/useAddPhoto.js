@@ -16,7 +16,7 @@ export function useAddPhoto(jobPointId) {
   const { t } = useLocalizer();
   const navigation = useNavigation();
   const { photoService, systemSettings } = useAppContext().services;
-  const { chooseOption, confirmAction } = useDialogs();
+  const { showMenu, confirmAction } = useDialogs();
   const { isAvailable, requestAccess } = usePhotoPermissions();
   const addLibraryPhotos = useLibraryPhotos(jobPointId);
   const explainDenial = useDenialExplanation();
@@ -34,23 +34,22 @@ export function useAddPhoto(jobPointId) {
     }
   }
 
-  async function offerLibrary() {
-    const runOption = await chooseOption({
+  function offerLibrary() {
+    return showMenu({
       icon: "camera",
       tone: "warning",
       title: t("photos:denied.camera.title"),
       message: t("photos:denied.camera.message"),
-      options: [
-        { icon: "images", title: t("photos:library"), subtitle: t("photos:libraryHint"), value: addLibraryPhotos },
+      actions: [
+        { icon: "images", title: t("photos:library"), subtitle: t("photos:libraryHint"), onSelect: addLibraryPhotos },
         {
           icon: "settings",
           title: t("common:actions.openSettings"),
           subtitle: t("photos:denied.camera.settingsHint"),
-          value: systemSettings.openAppSettings,
+          onSelect: systemSettings.openAppSettings,
         },
       ],
     });
-    await runOption?.();
   }
 
   async function addPhoto() {

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { Button } from "../../components/Button";
-import { IconButton } from "../../components/IconButton";
 import { COLUMN_CLASSES } from "../../components/layout/ScreenFrame";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { useIsShortWindow } from "../../components/layout/useIsShortWindow";
+import { MenuButton } from "../../components/MenuButton";
 import { joinParts } from "../../domain/text";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { regenerateReport } from "../../reports/finishJob";
@@ -43,18 +43,18 @@ export function ReportPreview({ job }) {
     context.stores.messageStore.getState().showSuccess("signing:preview.regenerated");
   }, "signing:errors.regenerateFailed");
 
-  const menuOptions = [
+  const menuActions = [
     {
       icon: "grid",
       title: t("signing:preview.showPoints"),
       subtitle: t("signing:preview.showPointsDetail"),
-      value: () => navigation.navigate("JobOverview", { jobId: job.id }, { pop: true }),
+      onSelect: () => navigation.navigate("JobOverview", { jobId: job.id }, { pop: true }),
     },
     {
       icon: "refresh",
       title: t("signing:preview.regenerate"),
       subtitle: t("signing:preview.regenerateDetail"),
-      value: regenerate.run,
+      onSelect: regenerate.run,
     },
   ];
 
@@ -62,14 +62,7 @@ export function ReportPreview({ job }) {
     <StackScreen
       title={job.title}
       subtitle={joinParts([job.reportNumber, t("report:revision", { revision: job.revision })])}
-      headerAction={
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={t("common:actions.more")}
-          disabled={regenerate.isRunning}
-          onPress={() => openMenu(menuOptions)}
-        />
-      }
+      headerAction={<MenuButton disabled={regenerate.isRunning} onPress={() => openMenu(menuActions)} />}
       footer={regenerate.isRunning ? <ReportProgress /> : !reportFile.isUnavailable && <SendButtons job={job} />}
     >
       {hasSummary && (

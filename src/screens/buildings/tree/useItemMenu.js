@@ -10,20 +10,25 @@ import { useAppContext, useMessageStore } from "../../../state/AppContext";
 import { useAction, useDatabaseMutation } from "../../../state/useAction";
 import { useDeletionConfirmation } from "../useDeletionConfirmation";
 
-function getMenuOptions(row, actions, { t }) {
+function getMenuActions(row, handlers, { t }) {
   const addTitle = t(row.kind === "room" ? "buildings:item.addPoint" : "buildings:item.add");
-  const editOptions = isPoint(row)
-    ? [{ icon: "create", title: t("common:actions.edit"), value: actions.editPoint }]
+  const editActions = isPoint(row)
+    ? [{ icon: "create", title: t("common:actions.edit"), onSelect: () => handlers.editPoint(row) }]
     : [
-        { icon: "add", title: addTitle, value: actions.addItem },
-        { icon: "create", title: t("buildings:item.rename"), value: actions.editName },
+        { icon: "add", title: addTitle, onSelect: () => handlers.addItem(row) },
+        { icon: "create", title: t("buildings:item.rename"), onSelect: () => handlers.editName(row) },
       ];
   const duplicateDetail = row.descendantCount > 0 ? t("buildings:item.duplicateDetail") : null;
   return [
-    ...editOptions,
-    { icon: "copy", title: t("buildings:item.duplicate"), subtitle: duplicateDetail, value: actions.duplicateRow },
-    { icon: "move", title: t("buildings:item.moveTo"), value: actions.changeParent },
-    { icon: "trash", tone: "fail", title: t("common:actions.delete"), value: actions.deleteRow },
+    ...editActions,
+    {
+      icon: "copy",
+      title: t("buildings:item.duplicate"),
+      subtitle: duplicateDetail,
+      onSelect: () => handlers.duplicateRow(row),
+    },
+    { icon: "move", title: t("buildings:item.moveTo"), onSelect: () => handlers.changeParent(row) },
+    { icon: "trash", tone: "fail", title: t("common:actions.delete"), onSelect: () => handlers.deleteRow(row) },
   ];
 }
 
@@ -32,16 +37,16 @@ export function useItemMenu(tree, { addItem, changeParent }) {
   const localizer = useLocalizer();
   const navigation = useNavigation();
   const { database } = useAppContext();
-  const { chooseOption, editText } = useDialogs();
+  const { showMenu, editText } = useDialogs();
   const showSuccess = useMessageStore((state) => state.showSuccess);
-  const confirmDeletion = useDeletionConfirmation();
+  const confirmSubtreeDeletion = useDeletionConfirmation();
 
   const renaming = useDatabaseMutation(renameNode);
   const duplication = useDatabaseMutation((connection, row) => duplicateItem(connection, row, localizer), {
     onSuccess: (name) => showSuccess("buildings:add.done", { name }),
   });
   const deletion = useAction(async (row) => {
-    if (await confirmDeletion(getSubtreeRows(tree.rows, row.id))) {
+    if (await confirmSubtreeDeletion(getSubtreeRows(tree.rows, row.id))) {
       await database.write((connection) => deleteItem(connection, row));
     }
   });
@@ -55,7 +60,7 @@ export function useItemMenu(tree, { addItem, changeParent }) {
       initialText: row.name,
       onSave: (name) => renaming.run(row, name),
     });
-  const actions = {
+  const handlers = {
     addItem,
     changeParent,
     editPoint,
@@ -64,12 +69,11 @@ export function useItemMenu(tree, { addItem, changeParent }) {
     deleteRow: deletion.run,
   };
 
-  return async function openItemMenu(row) {
-    const runAction = await chooseOption({
+  return function openItemMenu(row) {
+    return showMenu({
       title: row.name,
       message: formatLocationPath(row.locationPath),
-      options: getMenuOptions(row, actions, localizer),
+      actions: getMenuActions(row, handlers, localizer),
     });
-    await runAction?.(row);
   };
 }

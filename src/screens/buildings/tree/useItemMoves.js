@@ -28,7 +28,7 @@ const MOVE_TARGET_RECORD_TYPE = {
 /** Returns the functions that move a row without dragging it. */
 export function useItemMoves(tree, rootRow) {
   const { t } = useLocalizer();
-  const { chooseOption, openDialog } = useDialogs();
+  const { showMenu, openDialog } = useDialogs();
   const showSuccess = useMessageStore((state) => state.showSuccess);
   const move = useDatabaseMutation(moveItem);
 
@@ -54,28 +54,27 @@ export function useItemMoves(tree, rootRow) {
     }
   }
 
-  async function openMoveMenu(row) {
+  function openMoveMenu(row) {
     const siblingIds = getSiblingIds(tree.rows, row);
-    const runAction = await chooseOption({
+    return showMenu({
       title: row.name,
       message: describePosition(row, siblingIds),
-      options: [
+      actions: [
         {
           icon: "arrow-up",
           title: t("buildings:item.moveUp"),
           disabled: row.id === siblingIds[0],
-          value: () => shiftItem(row, -1),
+          onSelect: () => shiftItem(row, -1),
         },
         {
           icon: "arrow-down",
           title: t("buildings:item.moveDown"),
           disabled: row.id === siblingIds.at(-1),
-          value: () => shiftItem(row, 1),
+          onSelect: () => shiftItem(row, 1),
         },
-        { icon: "move", title: t("buildings:item.moveTo"), value: () => changeParent(row) },
+        { icon: "move", title: t("buildings:item.moveTo"), onSelect: () => changeParent(row) },
       ],
     });
-    await runAction?.();
   }
 
   return { shiftItem, changeParent, openMoveMenu };

@@ -1,8 +1,8 @@
 import { useDeferredValue, useState } from "react";
 import { useDialogs } from "../../../components/dialogs/useDialogs";
 import { EmptyState } from "../../../components/EmptyState";
-import { IconButton } from "../../../components/IconButton";
 import { QueryScreen, StackScreen } from "../../../components/layout/StackScreen";
+import { MenuButton } from "../../../components/MenuButton";
 import { getJobOverview } from "../../../database/jobLists";
 import { getArea } from "../../../domain/jobAreas";
 import { isJobFinished } from "../../../domain/jobStatus";
@@ -38,9 +38,9 @@ function JobOverview({ job, jobPoints, resumePoint }) {
   });
 
   const addPoint = () => addPointHere({ jobId: job.id, locationPath: resumePoint?.locationPath ?? [] });
-  const menuOptions = isJobFinished(job)
+  const menuActions = isJobFinished(job)
     ? []
-    : [{ icon: "add-circle", title: t("jobs:menu.addPoint"), value: addPoint }];
+    : [{ icon: "add-circle", title: t("jobs:menu.addPoint"), onSelect: addPoint }];
   const emptyAction =
     outcomeFilter === "all"
       ? { label: t("jobs:menu.addPoint"), icon: "add", onPress: addPoint }
@@ -50,9 +50,7 @@ function JobOverview({ job, jobPoints, resumePoint }) {
     <StackScreen
       title={job.title}
       subtitle={joinParts([job.customerName, job.location, describePointCount(job.outcomeCounts, localizer)])}
-      headerAction={
-        <IconButton icon="ellipsis-horizontal" label={t("common:actions.more")} onPress={() => openMenu(menuOptions)} />
-      }
+      headerAction={<MenuButton onPress={() => openMenu(menuActions)} />}
       footer={jobPoints.length > 0 && <OverviewAction job={job} resumePoint={resumePoint} />}
     >
       <OverviewList

@@ -1,28 +1,18 @@
 import { use } from "react";
-import { useTranslation } from "react-i18next";
 import { useDialogs } from "../../../components/dialogs/useDialogs";
-import { IconButton } from "../../../components/IconButton";
+import { MenuButton } from "../../../components/MenuButton";
 import { PointActionsContext, useRunnerStore } from "../RunnerContext";
 
 /** The point actions behind one button, for a panel that has no room for their row. */
 export function PointActionMenu() {
-  const { t } = useTranslation();
-  const { chooseOption } = useDialogs();
+  const { showMenu } = useDialogs();
   const pointActions = use(PointActionsContext);
   const pointName = useRunnerStore((state) => state.jobPoint.name);
 
-  async function openMenu() {
-    const options = pointActions.map((action) => ({ value: action, icon: action.icon, title: action.name }));
-    const chosenAction = await chooseOption({ title: pointName, options });
-    chosenAction?.onPress();
+  function openMenu() {
+    const actions = pointActions.map(({ icon, name, onPress }) => ({ icon, title: name, onSelect: onPress }));
+    return showMenu({ title: pointName, actions });
   }
 
-  return (
-    <IconButton
-      icon="ellipsis-horizontal"
-      label={t("common:actions.more")}
-      className="bg-primary/10"
-      onPress={openMenu}
-    />
-  );
+  return <MenuButton className="bg-primary/10" onPress={openMenu} />;
 }
