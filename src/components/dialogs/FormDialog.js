@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Button } from "../Button";
 import { Card } from "../Card";
 import { CancelButton } from "./CancelButton";
 import { Dialog } from "./Dialog";
+import { DialogButtonRow } from "./DialogButtonRow";
 import { useDiscardConfirmation } from "./useDiscardConfirmation";
 
 /** A dialog of form fields. While `isDirty`, it asks before closing without saving. */
@@ -18,10 +18,10 @@ export function FormDialog({ submitLabel, isDirty, isBusy, onSubmit, onClose, ch
   }
 
   const footer = (
-    <View className="flex-row flex-wrap-reverse gap-2.5">
+    <DialogButtonRow>
       <CancelButton className="grow" isCompact={false} onPress={dismissDialog} />
       <Button className="grow" label={submitLabel ?? t("actions.save")} isBusy={isBusy} onPress={onSubmit} />
-    </View>
+    </DialogButtonRow>
   );
 
   return (

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { View } from "react-native";
 import { Button } from "../../components/Button";
 import { CancelButton } from "../../components/dialogs/CancelButton";
 import { Dialog } from "../../components/dialogs/Dialog";
+import { DialogButtonRow } from "../../components/dialogs/DialogButtonRow";
 import { Calendar } from "../../components/forms/Calendar";
 import { createDateRange } from "../../domain/dateRanges";
 import { useLocalizer } from "../../locales/useLocalizer";
@@ -28,7 +28,7 @@ export function CalendarRangeDialog({ initialRange, onClose }) {
   const { startDate, endDate } = selection;
 
   const footer = (
-    <View className="flex-row flex-wrap-reverse gap-2.5">
+    <DialogButtonRow>
       <CancelButton className="grow" isCompact={false} onPress={onClose} />
       <Button
         className="grow"
@@ -36,7 +36,7 @@ export function CalendarRangeDialog({ initialRange, onClose }) {
         disabled={!startDate}
         onPress={() => onClose(createDateRange(startDate, endDate ?? startDate))}
       />
-    </View>
+    </DialogButtonRow>
   );
 
   return (

@@ -4,6 +4,7 @@ import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { CancelButton } from "../../components/dialogs/CancelButton";
 import { Dialog } from "../../components/dialogs/Dialog";
+import { DialogButtonRow } from "../../components/dialogs/DialogButtonRow";
 import { HintStrip } from "../../components/HintStrip";
 import { IconTile } from "../../components/IconTile";
 import { SectionHeader } from "../../components/SectionHeader";
@@ -60,10 +61,10 @@ export function ProcedureDetailsDialog({ template, parameters, isSelectable = fa
   const procedure = resolveProcedure({ template, parameters });
 
   const footer = (
-    <View className="flex-row flex-wrap-reverse gap-2.5">
+    <DialogButtonRow>
       <CancelButton className="grow" isCompact={!isSelectable} label={t("common:actions.close")} onPress={onClose} />
       {isSelectable && <Button className="grow" label={t("procedures:details.select")} onPress={() => onClose(true)} />}
-    </View>
+    </DialogButtonRow>
   );
 
   return (

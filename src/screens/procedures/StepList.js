@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Badge } from "../../components/Badge";
+import { StepNumber } from "../../components/StepNumber";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { mergeClasses } from "../../utils/mergeClasses";
 
@@ -10,11 +11,7 @@ function StepRow({ step, stepNumber, isLast }) {
   return (
     <View accessible className="flex-row gap-3">
       <View className="items-center">
-        <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-accentTint">
-          <AppText variant="label" tone="accent" isTabular>
-            {stepNumber}
-          </AppText>
-        </View>
+        <StepNumber number={stepNumber} />
         {!isLast && <View className="w-0.5 grow bg-accentTint" />}
       </View>
       <View className={mergeClasses("flex-1 gap-0.5 pt-1", !isLast && "pb-4")}>

@@ -1,8 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
-import { View } from "react-native";
 import { Button } from "../../components/Button";
 import { CancelButton } from "../../components/dialogs/CancelButton";
 import { Dialog } from "../../components/dialogs/Dialog";
+import { DialogButtonRow } from "../../components/dialogs/DialogButtonRow";
 import { NoMatchState } from "../../components/EmptyState";
 import { SearchField } from "../../components/forms/SearchField";
 import { QueryView } from "../../components/QueryView";
@@ -32,10 +32,10 @@ export function RecordPickerDialog({ title, recordType, listRecords, selectedId,
   }
 
   const footer = (
-    <View className="flex-row flex-wrap-reverse gap-2.5">
+    <DialogButtonRow>
       <CancelButton className="grow" onPress={onClose} />
       {createRecord && <Button className="grow" isCompact label={t(`${keyPrefix}.create`)} onPress={selectNewRecord} />}
-    </View>
+    </DialogButtonRow>
   );
   const emptyState = isEmpty ? (
     <RecordEmptyState recordType={recordType} />

@@ -10,7 +10,7 @@ import { formatLocationPath } from "../../domain/text";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 import { playHaptic } from "../../utils/haptics";
-import { JobProgress } from "../runner/JobProgress";
+import { JobProgress } from "../jobs/JobProgress";
 import { AttachmentCard } from "./AttachmentCard";
 import { AttemptList } from "./AttemptList";
 import { ProcedureCard } from "./ProcedureCard";

@@ -6,8 +6,8 @@ import { IconButton } from "../../components/IconButton";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { useIsNarrowWindow } from "../../components/layout/useIsNarrowWindow";
 import { formatLocationPath } from "../../domain/text";
+import { JobProgress } from "../jobs/JobProgress";
 import { SensorPill } from "../sensor/SensorPill";
-import { JobProgress } from "./JobProgress";
 import { JobContext, useRunnerStore } from "./RunnerContext";
 
 // The gutters, the exit button and a sensor pill with its status text.

@@ -4,10 +4,10 @@ import { EmptyState } from "../../components/EmptyState";
 import { ScreenScrollView } from "../../components/layout/ScreenScrollView";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { useIsShortWindow } from "../../components/layout/useIsShortWindow";
-import { getTotalCount } from "../../domain/outcomes";
 import { SIGNATURE_ROLES } from "../../domain/signatureStrokes";
 import { joinParts } from "../../domain/text";
 import { useLocalizer } from "../../locales/useLocalizer";
+import { getProgressValues } from "../jobs/describeJob";
 import { QuickJobCard } from "../jobs/QuickJobCard";
 import { FinishFooter } from "./FinishFooter";
 import { OutcomeSummary } from "./OutcomeSummary";
@@ -24,8 +24,7 @@ export function SigningForm({ job, signatures }) {
   const finish = useFinishJob(job.id);
   useSigningLeaveGuard({ hasUnsavedStrokes, isFinishing: finish.isRunning });
 
-  const totalCount = getTotalCount(job.outcomeCounts);
-  const doneCount = totalCount - job.outcomeCounts.pending;
+  const { doneCount, count: totalCount } = getProgressValues(job.outcomeCounts);
   const isReady = totalCount > 0 && doneCount === totalCount;
   const openOverview = () => navigation.push("JobOverview", { jobId: job.id });
 

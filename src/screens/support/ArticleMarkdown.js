@@ -2,6 +2,7 @@ import { View } from "react-native";
 import Markdown, { MarkdownIt } from "react-native-markdown-display";
 import { AppText } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
+import { StepNumber } from "../../components/StepNumber";
 import { WARNING_MARKER } from "../../help/markdown";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { mergeClasses } from "../../utils/mergeClasses";
@@ -30,16 +31,6 @@ function Callout({ kind, children }) {
   );
 }
 
-function StepNumber({ number }) {
-  return (
-    <View className="-mt-px min-h-6 min-w-6 items-center justify-center rounded-full bg-accentTint">
-      <AppText variant="label" tone="accent">
-        {number}
-      </AppText>
-    </View>
-  );
-}
-
 function getFirstText(node) {
   return node.children.length > 0 ? getFirstText(node.children[0]) : node.content;
 }
@@ -60,7 +51,7 @@ const RENDER_RULES = {
   list_item: (node, children, [list]) => (
     <View key={node.key} className="flex-row items-start gap-2.5">
       {list.type === "ordered_list" ? (
-        <StepNumber number={node.index + 1} />
+        <StepNumber number={node.index + 1} className="-mt-px min-h-6 min-w-6" />
       ) : (
         <View className="ml-0.5 mt-2 h-1.5 w-1.5 rounded-full bg-accent" />
       )}

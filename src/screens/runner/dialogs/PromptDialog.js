@@ -1,34 +1,33 @@
 import { Dialog } from "../../../components/dialogs/Dialog";
+import { BYTES_PER_MEGABYTE } from "../../../domain/storageSpace";
 import { useLocalizer } from "../../../locales/useLocalizer";
 import { describeStartPressure } from "../../../procedures/describeStep";
 import { getStabilisationStepIndex } from "../../../procedures/stepFlow";
 import { getInputMode } from "../../../state/runner/runnerSelectors";
-import { ActionOption } from "./ActionOption";
 import { useRunnerActions, useRunnerStore } from "../RunnerContext";
-
-const BYTES_PER_MEGABYTE = 1_000_000;
+import { ActionOption } from "./ActionOption";
 
 const PROMPT_CONTENTS = {
   lowStorage: {
     icon: "server",
-    describe: ({ freeByteCount }, { t }) =>
+    describePrompt: ({ freeByteCount }, { t }) =>
       t("runner:prompt.lowStorage.message", { megabyteCount: Math.floor(freeByteCount / BYTES_PER_MEGABYTE) }),
   },
   zeroDrift: {
     icon: "locate",
-    describe: ({ value, channel }, { t, formatMeasurement }) =>
+    describePrompt: ({ value, channel }, { t, formatMeasurement }) =>
       t("runner:prompt.zeroDrift.message", { value: formatMeasurement(value, channel) }),
   },
   startPressure: {
     icon: "speedometer",
-    describe: ({ violation }, localizer) => describeStartPressure(violation, localizer),
+    describePrompt: ({ violation }, localizer) => describeStartPressure(violation, localizer),
   },
   unverifiedTime: {
     icon: "pause-circle",
-    describe: ({ elapsedMs }, { t, formatDuration }) =>
+    describePrompt: ({ elapsedMs }, { t, formatDuration }) =>
       t("runner:prompt.unverifiedTime.message", { duration: formatDuration(elapsedMs / 1000) }),
   },
-  earlyStop: { icon: "stop-circle", describe: (prompt, { t }) => t("runner:prompt.earlyStop.message") },
+  earlyStop: { icon: "stop-circle", describePrompt: (prompt, { t }) => t("runner:prompt.earlyStop.message") },
 };
 
 /** A warning that interrupted an action, with the choice to withdraw the action or to proceed with it. */
@@ -40,7 +39,7 @@ export function PromptDialog({ prompt }) {
     ({ procedure, stepIndex }) =>
       prompt.kind === "startPressure" && getStabilisationStepIndex(procedure, stepIndex) !== null,
   );
-  const { icon, describe } = PROMPT_CONTENTS[prompt.kind];
+  const { icon, describePrompt } = PROMPT_CONTENTS[prompt.kind];
   const textKey = `prompt.${prompt.kind}`;
 
   return (
@@ -48,7 +47,7 @@ export function PromptDialog({ prompt }) {
       icon={icon}
       tone="warning"
       title={localizer.t(`runner:${textKey}.title`)}
-      message={describe(prompt, localizer)}
+      message={describePrompt(prompt, localizer)}
       onDismiss={dismissPrompt}
     >
       {canStabilise ? (

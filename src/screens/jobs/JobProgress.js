@@ -2,13 +2,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { ProgressBar } from "../../components/ProgressBar";
-import { getTotalCount } from "../../domain/outcomes";
+import { getProgressValues } from "./describeJob";
 
 /** The measured and skipped points of a job out of all its points. */
 export function JobProgress({ outcomeCounts, tone }) {
   const { t } = useTranslation("runner");
-  const totalCount = getTotalCount(outcomeCounts);
-  const doneCount = totalCount - outcomeCounts.pending;
+  const { doneCount, count: totalCount } = getProgressValues(outcomeCounts);
 
   return (
     <View className="flex-row items-center gap-3">
