@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from "expo-sqlite";
 
-export const DATABASE_NAME = "gaugebook.db";
+const DATABASE_NAME = "gaugebook.db";
 
 const BUSY_TIMEOUT_MS = 5000;
 

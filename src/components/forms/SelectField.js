@@ -6,9 +6,9 @@ import { Touchable } from "../Touchable";
 import { FieldFrame } from "./FieldFrame";
 
 /** A form field that shows the chosen `value` and opens a picker. */
-export function SelectField({ label, value, detail, placeholder, leading, error, hint, className, ...touchableProps }) {
+export function SelectField({ label, value, detail, placeholder, leading, error, ...touchableProps }) {
   return (
-    <FieldFrame label={label} error={error} hint={hint} className={className}>
+    <FieldFrame label={label} error={error}>
       <Touchable
         aria-label={`${label}: ${value || placeholder}`}
         className={mergeClasses(

@@ -65,5 +65,5 @@ export function useAddPhoto(jobPointId) {
   }
 
   const { run } = useAction(addPhoto, { errorKey: "photos:saveFailed" });
-  return { addPhoto: run, photos, photoCount: photos.length, isAvailable };
+  return { addPhoto: run, photos, isAvailable };
 }

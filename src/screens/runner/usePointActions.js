@@ -55,14 +55,14 @@ function useSkipCurrentPoint(allowLeaving) {
 export function usePointActions({ allowLeaving, deferResult }) {
   const { t } = useTranslation("runner");
   const jobPoint = useRunnerStore((state) => state.jobPoint);
-  const { addPhoto, photoCount, isAvailable } = useAddPhoto(jobPoint.id);
+  const { addPhoto, photos, isAvailable } = useAddPhoto(jobPoint.id);
   const { editNote, note } = useEditNote(jobPoint.id);
   const skipCurrentPoint = useSkipCurrentPoint(allowLeaving);
   const addPointHere = useAddPointHere();
   const { run } = useAction(deferResult);
 
   return [
-    { icon: "camera", label: t("actions.addPhoto"), count: photoCount, isDimmed: !isAvailable, task: addPhoto },
+    { icon: "camera", label: t("actions.addPhoto"), count: photos.length, isDimmed: !isAvailable, task: addPhoto },
     { icon: "create", label: t("actions.note"), count: note ? 1 : 0, task: editNote },
     { icon: "play-skip-forward", label: t("actions.skip"), task: skipCurrentPoint },
     {
