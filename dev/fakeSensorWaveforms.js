@@ -44,6 +44,6 @@ export function getWaveformValue({ waveform, measurand, elapsedSec, hasRunStarte
   if (signal) {
     return hasRunStarted ? signal.getValue(elapsedSec) : signal.idleValue;
   }
-  const [centre, amplitude] = SINE_PARAMETERS[measurand];
-  return centre + amplitude * Math.sin((2 * Math.PI * elapsedSec) / SINE_PERIOD_SEC);
+  const [center, amplitude] = SINE_PARAMETERS[measurand];
+  return center + amplitude * Math.sin((2 * Math.PI * elapsedSec) / SINE_PERIOD_SEC);
 }

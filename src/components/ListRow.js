@@ -5,7 +5,7 @@ import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
 /**
- * A title and subtitle between the optional elements `leading` and `trailing`. A `badge` stands beside the texts, or
+ * A title and subtitle between the optional elements `leading` and `trailing`. A `badge` is beside the texts, or
  * below them where both do not fit. With `onPress` the row is a button, by default with a chevron.
  */
 export function ListRow({ leading, title, subtitle, badge, trailing, maxLineCount = 2, className, ...containerProps }) {

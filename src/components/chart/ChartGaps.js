@@ -3,8 +3,8 @@ import { useTheme } from "../../theme/ThemeScope";
 import { ChartLabel } from "./ChartLabel";
 
 // A gap of seconds in a run of hours must still be visible.
-const MIN_GAP_WIDTH = 2;
-const MIN_LABELLED_GAP_WIDTH = 40;
+const MIN_GAP_WIDTH_PT = 2;
+const MIN_LABELLED_GAP_WIDTH_PT = 40;
 
 export function ChartGaps({ geometry: { plot, gapRanges }, label }) {
   const { colors } = useTheme();
@@ -14,12 +14,12 @@ export function ChartGaps({ geometry: { plot, gapRanges }, label }) {
       <Rect
         x={left}
         y={plot.top}
-        width={Math.max(MIN_GAP_WIDTH, right - left)}
+        width={Math.max(MIN_GAP_WIDTH_PT, right - left)}
         height={plot.bottom - plot.top}
         fill={colors.neutralMark}
         fillOpacity={0.18}
       />
-      {right - left >= MIN_LABELLED_GAP_WIDTH && (
+      {right - left >= MIN_LABELLED_GAP_WIDTH_PT && (
         <ChartLabel x={(left + right) / 2} y={(plot.top + plot.bottom) / 2 + 4} textAnchor="middle" weight="bold">
           {label}
         </ChartLabel>

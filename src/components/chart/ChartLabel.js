@@ -1,7 +1,7 @@
 import { Text } from "react-native-svg";
 import fontFamilies from "../../theme/fontFamilies.json";
 import { useTheme } from "../../theme/ThemeScope";
-import { LABEL_FONT_SIZE } from "./chartGeometry";
+import { LABEL_FONT_SIZE_PT } from "./chartGeometry";
 
 export function ChartLabel({ tone = "secondary", weight = "medium", ...textProps }) {
   const { colors } = useTheme();
@@ -10,7 +10,7 @@ export function ChartLabel({ tone = "secondary", weight = "medium", ...textProps
     <Text
       fill={colors[tone]}
       fontFamily={`${fontFamilies[weight]}, sans-serif`}
-      fontSize={LABEL_FONT_SIZE}
+      fontSize={LABEL_FONT_SIZE_PT}
       {...textProps}
     />
   );

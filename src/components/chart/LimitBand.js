@@ -1,21 +1,21 @@
 import { G, Line, Rect } from "react-native-svg";
 import { useTheme } from "../../theme/ThemeScope";
-import { LABEL_FONT_SIZE } from "./chartGeometry";
+import { LABEL_FONT_SIZE_PT } from "./chartGeometry";
 import { ChartLabel } from "./ChartLabel";
 
-const LABEL_INSET = 6;
-const LABEL_CHARACTER_WIDTH = 6;
+const LABEL_INSET_PT = 6;
+const LABEL_CHARACTER_WIDTH_PT = 6;
 
 /** Puts the label just outside the band, at the end of the chart where the series crosses it least. */
 function getLabelPosition({ plot, band, positions }, label) {
-  const y = band.hasMin ? band.bottom + LABEL_FONT_SIZE + 3 : band.top - 5;
-  const labelWidth = label.length * LABEL_CHARACTER_WIDTH + LABEL_INSET;
-  const nearbyPositions = positions.filter(([, pointY]) => Math.abs(pointY - y + 4) < LABEL_FONT_SIZE);
+  const y = band.hasMin ? band.bottom + LABEL_FONT_SIZE_PT + 3 : band.top - 5;
+  const labelWidth = label.length * LABEL_CHARACTER_WIDTH_PT + LABEL_INSET_PT;
+  const nearbyPositions = positions.filter(([, pointY]) => Math.abs(pointY - y + 4) < LABEL_FONT_SIZE_PT);
   const leftCount = nearbyPositions.filter(([x]) => x < plot.left + labelWidth).length;
   const rightCount = nearbyPositions.filter(([x]) => x > plot.right - labelWidth).length;
   return leftCount <= rightCount
-    ? { x: plot.left + LABEL_INSET, y, textAnchor: "start" }
-    : { x: plot.right - LABEL_INSET, y, textAnchor: "end" };
+    ? { x: plot.left + LABEL_INSET_PT, y, textAnchor: "start" }
+    : { x: plot.right - LABEL_INSET_PT, y, textAnchor: "end" };
 }
 
 export function LimitBand({ geometry, label }) {

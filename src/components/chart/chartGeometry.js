@@ -1,13 +1,13 @@
 import { scaleLinear } from "d3-scale";
 import { area, line } from "d3-shape";
 
-export const LABEL_FONT_SIZE = 11;
+export const LABEL_FONT_SIZE_PT = 11;
 
-const LABEL_CHARACTER_WIDTH = 6.8;
-const MARGINS = { top: 8, right: 21, bottom: 26, label: 10 };
+const LABEL_CHARACTER_WIDTH_PT = 6.8;
+const MARGINS_PT = { top: 8, right: 21, bottom: 26, label: 10 };
 const VALUE_PADDING_FRACTION = 0.14;
-const VALUE_TICK_SPACING = 48;
-const TIME_TICK_SPACING = 64;
+const VALUE_TICK_SPACING_PT = 48;
+const TIME_TICK_SPACING_PT = 64;
 
 // Without a minimum span, noise below the displayed precision would fill the chart and look like a change.
 const MIN_SPAN_STEP_COUNT = 10;
@@ -32,14 +32,14 @@ function getTimeTicks(scaleX) {
   const [, endMs] = scaleX.domain();
   const { symbol, unitMs } = TIME_UNITS.find(({ maxDurationMs }) => endMs <= maxDurationMs);
   return scaleLinear([0, endMs / unitMs], [left, right])
-    .ticks(Math.max(2, Math.floor((right - left) / TIME_TICK_SPACING)))
+    .ticks(Math.max(2, Math.floor((right - left) / TIME_TICK_SPACING_PT)))
     .filter(Number.isInteger)
     .map((tick) => ({ label: `${tick} ${symbol}`, x: scaleX(tick * unitMs) }));
 }
 
 function getValueTicks(scaleY) {
   const [bottom, top] = scaleY.range();
-  const tickCount = Math.max(3, Math.floor((bottom - top) / VALUE_TICK_SPACING));
+  const tickCount = Math.max(3, Math.floor((bottom - top) / VALUE_TICK_SPACING_PT));
   const values = scaleY.ticks(tickCount);
   const decimalCount = Math.max(...values.map((value) => String(value).split(".")[1]?.length ?? 0));
   return values.map((value) => ({ value, decimalCount, y: scaleY(value) }));
@@ -74,14 +74,17 @@ function getBand({ min, max }, scaleY, plot) {
 /** Calculates the coordinates and SVG paths of a chart. `points` is a decimated series, so the cost is bounded. */
 export function calculateChartGeometry({ points, gaps, durationMs, limit, decimalCount, width, height }) {
   const bounds = limit ? [limit.min, limit.max].filter((bound) => bound !== null) : [];
-  const scaleY = scaleLinear(getValueDomain(points, bounds, decimalCount), [height - MARGINS.bottom, MARGINS.top]);
+  const scaleY = scaleLinear(getValueDomain(points, bounds, decimalCount), [
+    height - MARGINS_PT.bottom,
+    MARGINS_PT.top,
+  ]);
   const valueTicks = getValueTicks(scaleY);
   const labelLength = Math.max(...valueTicks.map((tick) => tick.value.toFixed(tick.decimalCount).length));
   const plot = {
-    left: labelLength * LABEL_CHARACTER_WIDTH + MARGINS.label,
-    right: width - MARGINS.right,
-    top: MARGINS.top,
-    bottom: height - MARGINS.bottom,
+    left: labelLength * LABEL_CHARACTER_WIDTH_PT + MARGINS_PT.label,
+    right: width - MARGINS_PT.right,
+    top: MARGINS_PT.top,
+    bottom: height - MARGINS_PT.bottom,
   };
   const scaleX = scaleLinear([0, Math.max(durationMs, points.at(-1)?.offsetMs ?? 0)], [plot.left, plot.right]);
   const segments = splitAtGaps(points, gaps).map((segment) =>

@@ -20,7 +20,7 @@ export function useContentBottomPadding() {
   return use(BottomPaddingContext);
 }
 
-const BackgroundWash = memo(function BackgroundWash() {
+const BackgroundGradient = memo(function BackgroundGradient() {
   const { colors } = useTheme();
 
   return (
@@ -44,7 +44,7 @@ export function ScreenFrame({ header, footer, reservedHeight = 0, children }) {
 
   return (
     <View className="flex-1 overflow-hidden bg-background">
-      <BackgroundWash />
+      <BackgroundGradient />
       <View className="flex-1" style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
         <View className={COLUMN_CLASSES}>{header}</View>
         <BottomPaddingContext value={coveredHeight + GUTTER_PT}>{children}</BottomPaddingContext>

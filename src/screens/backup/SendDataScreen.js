@@ -35,10 +35,10 @@ function SendDataContent({ scope, subject }) {
   const appContext = useAppContext();
   const backupPanel = useBackupPanel();
   const name = joinParts([subject.reportNumber, subject.title], " ");
-  const sending = useAction(() => shareBackupFile(appContext, { phase: "send", scope, name }), {
+  const sendAction = useAction(() => shareBackupFile(appContext, { phase: "send", scope, name }), {
     errorKey: "backup:errors.writeFailed",
   });
-  const sendButton = <Button icon="share-outline" label={t("backup:send.action")} onPress={sending.run} />;
+  const sendButton = <Button icon="share-outline" label={t("backup:send.action")} onPress={sendAction.run} />;
 
   return (
     <StackScreen title={t("backup:send.title")} footer={backupPanel ?? sendButton}>

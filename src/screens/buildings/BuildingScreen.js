@@ -48,7 +48,7 @@ function BuildingFooter({ building, onAdd, onGenerate }) {
   );
 }
 
-function BuildingPlan({ building, structure, refetch }) {
+function BuildingStructure({ building, structure, refetch }) {
   const { t } = useLocalizer();
   const rootRow = getRootRow(building);
   const tree = useStructureTree(structure, refetch);
@@ -96,7 +96,7 @@ export function BuildingScreen({ route }) {
 
   return (
     <QueryScreen query={query} title={t("buildings:title")}>
-      {(data) => <BuildingPlan {...data} refetch={query.refetch} />}
+      {(data) => <BuildingStructure {...data} refetch={query.refetch} />}
     </QueryScreen>
   );
 }

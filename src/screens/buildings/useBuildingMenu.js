@@ -26,7 +26,7 @@ export function useBuildingMenu(building, tree) {
   const confirmSubtreeDeletion = useDeletionConfirmation();
 
   const sendBuilding = () => navigation.navigate("SendData", { buildingId: building.id });
-  const deletion = useAction(async () => {
+  const deleteAction = useAction(async () => {
     if (await confirmSubtreeDeletion([building, ...tree.rows])) {
       await database.write((connection) => deleteBuilding(connection, building.id));
       navigation.goBack();
@@ -45,7 +45,7 @@ export function useBuildingMenu(building, tree) {
           subtitle: t("buildings:menu.sendDetail"),
           onSelect: sendBuilding,
         },
-        { icon: "trash", tone: "fail", title: t("buildings:menu.delete"), onSelect: deletion.run },
+        { icon: "trash", tone: "fail", title: t("buildings:menu.delete"), onSelect: deleteAction.run },
       ],
     });
   };

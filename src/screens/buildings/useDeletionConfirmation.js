@@ -5,7 +5,7 @@ import { useLocalizer } from "../../locales/useLocalizer";
 import { useAppContext } from "../../state/AppContext";
 import { DeletionSummary } from "./DeletionSummary";
 
-/** Returns `confirmSubtreeDeletion(subtreeRows)`, which asks whether to delete the first row and states what goes with it. */
+/** Returns `confirmSubtreeDeletion(subtreeRows)`, which asks whether to delete the first row with its descendants. */
 export function useDeletionConfirmation() {
   const { t } = useLocalizer();
   const { database } = useAppContext();

@@ -11,7 +11,7 @@ import { useAction } from "../../state/useAction";
 function LinkButton({ kind, name, url }) {
   const { t } = useLocalizer();
   const { systemSettings } = useAppContext().services;
-  const openUrl = useAction(() => systemSettings.openUrl(url), { errorKey: `customers:contact.${kind}Failed` });
+  const openAction = useAction(() => systemSettings.openUrl(url), { errorKey: `customers:contact.${kind}Failed` });
 
   return (
     <IconButton
@@ -19,7 +19,7 @@ function LinkButton({ kind, name, url }) {
       label={t(`customers:contact.${kind}`, { name })}
       tone="accent"
       className="bg-accentTint"
-      onPress={openUrl.run}
+      onPress={openAction.run}
     />
   );
 }

@@ -9,7 +9,7 @@ export function useCustomerDeletion(customer, jobCount) {
   const { t } = useLocalizer();
   const navigation = useNavigation();
   const { confirmDeletion, showNotice } = useDialogs();
-  const deletion = useDatabaseMutation(deleteCustomer, { onSuccess: () => navigation.goBack() });
+  const deleteMutation = useDatabaseMutation(deleteCustomer, { onSuccess: () => navigation.goBack() });
 
   const explainRefusal = () =>
     showNotice({
@@ -25,7 +25,7 @@ export function useCustomerDeletion(customer, jobCount) {
       message: jobCount > 0 ? t("customers:delete.jobsKept", { count: jobCount }) : t("customers:delete.message"),
     });
     if (isConfirmed) {
-      await deletion.run(customer.id);
+      await deleteMutation.run(customer.id);
     }
   }
 

@@ -53,10 +53,10 @@ export function AddPointDialog({ jobId, locationPath, templateId, onClose }) {
     defaultValues: { ...getPointFormValues(defaultPoint, localizer), roomName: "" },
     resolver: zodResolver(createPointSchema(localizer).extend(roomShape)),
   });
-  const addition = useDatabaseMutation(addPointToJob);
+  const addMutation = useDatabaseMutation(addPointToJob);
 
   const submitPoint = form.handleSubmit(async ({ roomName, ...values }) => {
-    if (await addition.run(jobId, { ...getPointValues(values), roomName, locationPath: selectedPath })) {
+    if (await addMutation.run(jobId, { ...getPointValues(values), roomName, locationPath: selectedPath })) {
       showSuccess("jobs:addPoint.done", { name: values.name });
       onClose(true);
     }
@@ -67,7 +67,7 @@ export function AddPointDialog({ jobId, locationPath, templateId, onClose }) {
       title={t("jobs:addPoint.title")}
       submitLabel={t("common:actions.add")}
       isDirty={form.formState.isDirty}
-      isBusy={addition.isRunning}
+      isBusy={addMutation.isRunning}
       onSubmit={submitPoint}
       onClose={onClose}
     >

@@ -35,7 +35,7 @@ function LocationRow({ job }) {
   );
 }
 
-/** What a quick job leaves open at its start: the customer, the location and, with `onAddPoint`, further points. */
+/** Edits a quick job's customer and location and, with `onAddPoint`, offers a further point. */
 export function QuickJobCard({ job, onAddPoint }) {
   const { t } = useLocalizer();
   const { canChooseCustomer, chooseCustomer } = useJobActions(job);

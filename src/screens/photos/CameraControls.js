@@ -22,7 +22,7 @@ function SideButton({ icon, label, className, ...touchableProps }) {
   );
 }
 
-export function CameraControls({ isVertical, isFull, canCapture, isSaving, onCapture, onOpenLibrary, onDone }) {
+export function CameraControls({ isVertical, isLimitReached, canCapture, isSaving, onCapture, onOpenLibrary, onDone }) {
   const { t } = useLocalizer();
 
   return (
@@ -32,12 +32,17 @@ export function CameraControls({ isVertical, isFull, canCapture, isSaving, onCap
         !isVertical && "w-full max-w-column flex-row self-center",
       )}
     >
-      <SideButton icon="images-outline" label={t("photos:camera.library")} disabled={isFull} onPress={onOpenLibrary} />
+      <SideButton
+        icon="images-outline"
+        label={t("photos:camera.library")}
+        disabled={isLimitReached}
+        onPress={onOpenLibrary}
+      />
       <Touchable
         aria-label={t("photos:camera.capture")}
         aria-busy={isSaving}
         haptic="capture"
-        disabled={isFull || !canCapture}
+        disabled={isLimitReached || !canCapture}
         className="h-20 w-20 rounded-full border-4 border-white p-1"
         onPress={onCapture}
       >

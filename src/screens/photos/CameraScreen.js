@@ -81,7 +81,7 @@ export function CameraScreen({ navigation, route }) {
   useDeferredRemoval(navigation, saveAction.isRunning);
 
   const isLandscape = width > height;
-  const isFull = photos.length >= MAX_PHOTO_COUNT;
+  const isLimitReached = photos.length >= MAX_PHOTO_COUNT;
   const addCameraPhoto = async () =>
     savePhoto({ services, database }, jobPointId, await cameraRef.current.takePicture());
 
@@ -121,7 +121,7 @@ export function CameraScreen({ navigation, route }) {
               onError={() => setCameraStatus("failed")}
             />
           )}
-          {isFull && (
+          {isLimitReached && (
             <HintStrip
               tone="warning"
               className="absolute inset-x-3 top-3"
@@ -132,7 +132,7 @@ export function CameraScreen({ navigation, route }) {
         </View>
         <CameraControls
           isVertical={isLandscape}
-          isFull={isFull}
+          isLimitReached={isLimitReached}
           canCapture={cameraStatus === "ready"}
           isSaving={saveAction.isRunning}
           onCapture={() => saveAction.run(addCameraPhoto)}

@@ -12,7 +12,7 @@ export function useEditNote(jobPointId) {
   const { database } = useAppContext();
   const { editText } = useDialogs();
   const { data: note = null } = useDatabaseQuery(getNote, [jobPointId]);
-  const saveAction = useDatabaseMutation((connection, text) => saveNote(connection, jobPointId, text));
+  const saveMutation = useDatabaseMutation((connection, text) => saveNote(connection, jobPointId, text));
 
   async function editNote() {
     // An editor that opened empty because the query had not loaded would overwrite the stored note.
@@ -25,7 +25,7 @@ export function useEditNote(jobPointId) {
       isOptional: true,
       isMultiline: true,
       maxLength: MAX_NOTE_LENGTH,
-      onSave: saveAction.run,
+      onSave: saveMutation.run,
     });
   }
 

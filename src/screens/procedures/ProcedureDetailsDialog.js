@@ -23,7 +23,7 @@ function describeDuration(procedure, { t, formatDuration, localizeText }) {
   return durationSec === 0 ? t("procedures:details.noDuration") : formatDuration(durationSec);
 }
 
-function FactRow({ icon, tone, label, lines }) {
+function DetailRow({ icon, tone, label, lines }) {
   return (
     <View accessible className="flex-row gap-3">
       <IconTile icon={icon} tone={tone} size={38} />
@@ -39,7 +39,7 @@ function FactRow({ icon, tone, label, lines }) {
   );
 }
 
-function FactCard({ procedure, parameters }) {
+function DetailCard({ procedure, parameters }) {
   const localizer = useLocalizer();
   const { t } = localizer;
   const limits = describeLimits({ template: procedure.template, parameters }, localizer);
@@ -48,9 +48,13 @@ function FactCard({ procedure, parameters }) {
 
   return (
     <Card>
-      <FactRow icon="shield-checkmark" tone="pass" label={t("procedures:details.limits")} lines={limitLines} />
-      <FactRow icon="timer" label={t("procedures:details.duration")} lines={[describeDuration(procedure, localizer)]} />
-      <FactRow icon="book" tone="secondary" label={t("procedures:details.reference")} lines={[reference]} />
+      <DetailRow icon="shield-checkmark" tone="pass" label={t("procedures:details.limits")} lines={limitLines} />
+      <DetailRow
+        icon="timer"
+        label={t("procedures:details.duration")}
+        lines={[describeDuration(procedure, localizer)]}
+      />
+      <DetailRow icon="book" tone="secondary" label={t("procedures:details.reference")} lines={[reference]} />
     </Card>
   );
 }
@@ -75,7 +79,7 @@ export function ProcedureDetailsDialog({ template, parameters, isSelectable = fa
       footer={footer}
       onDismiss={onClose}
     >
-      <FactCard procedure={procedure} parameters={parameters} />
+      <DetailCard procedure={procedure} parameters={parameters} />
       {template.notice && <HintStrip text={localizeText(template.notice)} />}
       <Card>
         <SectionHeader className="mt-0" title={t("procedures:details.stepCount", { count: procedure.steps.length })} />

@@ -13,12 +13,12 @@ import { useDatabaseMutation } from "../../state/useAction";
 /** Runs a FormDefinition. `onSaved` receives the result of `saveValues`; a failed save keeps the input. */
 export function useRecordForm({ schema, saveValues, ...formOptions }, onSaved) {
   const form = useForm({ ...formOptions, resolver: zodResolver(schema) });
-  const mutation = useDatabaseMutation(saveValues, { onSuccess: onSaved });
+  const saveMutation = useDatabaseMutation(saveValues, { onSuccess: onSaved });
 
   return {
     form,
     isDirty: form.formState.isDirty,
-    isSaving: mutation.isRunning,
-    submitForm: form.handleSubmit((values) => mutation.run(values)),
+    isSaving: saveMutation.isRunning,
+    submitForm: form.handleSubmit((values) => saveMutation.run(values)),
   };
 }

@@ -18,7 +18,7 @@ const UNLIMITED_LINE_COUNT = 0;
 function PermissionHint() {
   const { t } = useLocalizer();
   const { systemSettings } = useAppContext().services;
-  const openSettings = useAction(systemSettings.openAppSettings, { errorKey: "common:errors.actionFailed" });
+  const settingsAction = useAction(systemSettings.openAppSettings, { errorKey: "common:errors.actionFailed" });
 
   return (
     <HintStrip
@@ -27,7 +27,7 @@ function PermissionHint() {
       className="mx-3.5 mb-3.5"
       text={t("common:actions.openSettings")}
       detail={t("photos:denied.both.message")}
-      onPress={openSettings.run}
+      onPress={settingsAction.run}
     />
   );
 }

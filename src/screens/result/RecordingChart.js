@@ -6,7 +6,7 @@ import { getChartBand } from "../../procedures/chartBand";
 import { getStep } from "../../procedures/resolveProcedure";
 import { QUANTITY_STYLES } from "../../theme/tokens";
 
-// Below this size the axes leave no room for the series.
+// Below this size the axes leave no space for the series.
 const MIN_SIZE_PT = 64;
 
 /** The chart of one channel of a timed step at `width` × `height`. `series` is `{ points, gaps, initialValue }`. */

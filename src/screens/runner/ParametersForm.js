@@ -11,10 +11,10 @@ import { useLocalizer } from "../../locales/useLocalizer";
 import { ParameterFields } from "../procedures/ParameterFields";
 import { createParametersSchema, getParameterFormValues } from "../procedures/parameterForm";
 import { PointActionMenu } from "./panel/PointActionMenu";
-import { PointBriefing } from "./PointBriefing";
+import { StepButton } from "./panel/StepButton";
+import { PointIntroduction } from "./PointIntroduction";
 import { useRunnerActions, useRunnerStore } from "./RunnerContext";
 import { RunnerHeader } from "./RunnerHeader";
-import { StepButton } from "./panel/StepButton";
 
 /** Asks for the parameters of the procedure before its first step. */
 export function ParametersForm() {
@@ -41,7 +41,7 @@ export function ParametersForm() {
   return (
     <ScreenFrame header={<RunnerHeader />} footer={footer}>
       <ScreenScrollView className="pt-2">
-        <PointBriefing />
+        <PointIntroduction />
         <View className="gap-1 px-1">
           <AppText role="heading" variant="heading">
             {t("runner:parameters.title")}

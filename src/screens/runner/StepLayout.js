@@ -7,9 +7,9 @@ import { mergeClasses } from "../../utils/mergeClasses";
 import { InterimResult } from "./InterimResult";
 import { PointActionMenu } from "./panel/PointActionMenu";
 import { PointActionRow } from "./panel/PointActionRow";
-import { PointBriefing } from "./PointBriefing";
 import { PreviousStepButton } from "./panel/PreviousStepButton";
 import { StepHeading } from "./panel/StepHeading";
+import { PointIntroduction } from "./PointIntroduction";
 import { RunnerHeader } from "./RunnerHeader";
 import { useRunnerLayout } from "./useRunnerLayout";
 
@@ -33,9 +33,9 @@ function StepSurface({ hasKeypad, children }) {
       </View>
       <ScrollView className="flex-1" contentContainerStyle={styles.scrollContent} alwaysBounceVertical={false}>
         <EntranceView fromY={14} style={styles.surface}>
-          {/* The keypad leaves little room, and the value that is being typed must stay in view. */}
+          {/* The keypad leaves little space, and the value that is being typed must stay in view. */}
           {hasKeypad && children}
-          <PointBriefing />
+          <PointIntroduction />
           <InterimResult />
           {!hasKeypad && children}
         </EntranceView>

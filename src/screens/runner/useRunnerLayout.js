@@ -2,7 +2,7 @@ import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAX_FONT_SCALE } from "../../components/AppText";
 
-// Below these heights the reading has no room above a keypad: with the row of point actions, and with four key rows.
+// Below these heights the reading has no space above a keypad: with the row of point actions, and with four key rows.
 const SHORT_HEIGHT_PT = 750;
 const VERY_SHORT_HEIGHT_PT = 670;
 

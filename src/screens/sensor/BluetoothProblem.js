@@ -5,19 +5,21 @@ import { useAppContext } from "../../state/AppContext";
 import { useAction } from "../../state/useAction";
 import { ArticleHint } from "./ArticleHint";
 
-/** `openSettings` names the function of the `systemSettings` service that leads to the remedy. */
+/** `settingsFunctionName` is the function of the `systemSettings` service that opens the relevant settings page. */
 const PROBLEMS = {
-  off: { illustration: "sensor", articleId: "pairing", openSettings: "openBluetoothSettings" },
-  unauthorized: { illustration: "sensor", articleId: "permissions", openSettings: "openAppSettings" },
-  locationOff: { illustration: "sensor", articleId: "permissions", openSettings: "openLocationSettings" },
+  off: { illustration: "sensor", articleId: "pairing", settingsFunctionName: "openBluetoothSettings" },
+  unauthorized: { illustration: "sensor", articleId: "permissions", settingsFunctionName: "openAppSettings" },
+  locationOff: { illustration: "sensor", articleId: "permissions", settingsFunctionName: "openLocationSettings" },
   unsupported: { illustration: "error", articleId: "supported-instruments" },
 };
 
 export function BluetoothProblem({ bluetoothState }) {
   const { t } = useTranslation("sensor", { keyPrefix: `bluetooth.${bluetoothState}` });
   const { systemSettings } = useAppContext().services;
-  const { illustration, articleId, openSettings } = PROBLEMS[bluetoothState];
-  const settingsAction = useAction(() => systemSettings[openSettings](), { errorKey: "common:errors.actionFailed" });
+  const { illustration, articleId, settingsFunctionName } = PROBLEMS[bluetoothState];
+  const settingsAction = useAction(() => systemSettings[settingsFunctionName](), {
+    errorKey: "common:errors.actionFailed",
+  });
 
   return (
     <>
@@ -26,7 +28,7 @@ export function BluetoothProblem({ bluetoothState }) {
           illustration={illustration}
           title={t("title")}
           message={t("message")}
-          action={openSettings && { label: t("action"), onPress: settingsAction.run }}
+          action={settingsFunctionName && { label: t("action"), onPress: settingsAction.run }}
         />
       </Card>
       <ArticleHint articleId={articleId} text={t("help")} />

@@ -19,7 +19,7 @@ function CalibrationDialog({ calibrationDate, onClose }) {
   const [today] = useState(() => new Date());
   const selectedDate = calibrationDate ? parseISO(calibrationDate) : undefined;
   const setCalibrationDate = useSensorStore((state) => state.setCalibrationDate);
-  const saveDate = useAction(async (isoDate) => {
+  const saveAction = useAction(async (isoDate) => {
     await setCalibrationDate(isoDate);
     onClose();
   });
@@ -27,7 +27,12 @@ function CalibrationDialog({ calibrationDate, onClose }) {
   const footer = (
     <>
       {calibrationDate && (
-        <Button isCompact variant="tinted" label={t("sensor:calibration.remove")} onPress={() => saveDate.run(null)} />
+        <Button
+          isCompact
+          variant="tinted"
+          label={t("sensor:calibration.remove")}
+          onPress={() => saveAction.run(null)}
+        />
       )}
       <CancelButton onPress={onClose} />
     </>
@@ -46,7 +51,7 @@ function CalibrationDialog({ calibrationDate, onClose }) {
         initialMonth={selectedDate ?? today}
         date={selectedDate}
         maxDate={today}
-        onChange={({ date }) => saveDate.run(lightFormat(date, "yyyy-MM-dd"))}
+        onChange={({ date }) => saveAction.run(lightFormat(date, "yyyy-MM-dd"))}
       />
     </Dialog>
   );

@@ -42,7 +42,7 @@ function LetterheadForm({ settings }) {
     resolver: zodResolver(createLetterheadSchema(localizer)),
   });
   const allowLeaving = useLeaveGuard(formState.isDirty);
-  const saving = useAction(async (values) => {
+  const saveAction = useAction(async (values) => {
     await saveLetterhead(appContext, values);
     allowLeaving();
     navigation.goBack();
@@ -52,7 +52,9 @@ function LetterheadForm({ settings }) {
     <StackScreen
       title={t("settings:letterhead.title")}
       subtitle={t("settings:letterhead.subtitle")}
-      footer={<Button label={t("common:actions.save")} isBusy={saving.isRunning} onPress={handleSubmit(saving.run)} />}
+      footer={
+        <Button label={t("common:actions.save")} isBusy={saveAction.isRunning} onPress={handleSubmit(saveAction.run)} />
+      }
     >
       <ScreenScrollView>
         <Card>

@@ -12,7 +12,7 @@ export function LogoField({ control }) {
   const { t } = useLocalizer();
   const { services } = useAppContext();
   const { value: logoPath, onChange } = useController({ control, name: "logoPath" }).field;
-  const selection = useAction(async () => onChange((await pickLogo(services)) ?? logoPath), {
+  const pickAction = useAction(async () => onChange((await pickLogo(services)) ?? logoPath), {
     errorKey: "common:errors.actionFailed",
   });
 
@@ -26,8 +26,8 @@ export function LogoField({ control }) {
           isCompact
           className="grow"
           label={t("settings:letterhead.chooseLogo")}
-          isBusy={selection.isRunning}
-          onPress={selection.run}
+          isBusy={pickAction.isRunning}
+          onPress={pickAction.run}
         />
         {logoPath !== null && (
           <Button

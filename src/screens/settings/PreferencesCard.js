@@ -16,7 +16,9 @@ export function PreferencesCard({ settings, isDisabled }) {
   const { i18n } = useTranslation();
   const appContext = useAppContext();
   const { chooseOption, editText } = useDialogs();
-  const update = useDatabaseMutation(updateSettings, { onSuccess: () => applyLanguageSetting(appContext, i18n) });
+  const updateMutation = useDatabaseMutation(updateSettings, {
+    onSuccess: () => applyLanguageSetting(appContext, i18n),
+  });
 
   function editTechnician() {
     editText({
@@ -25,7 +27,7 @@ export function PreferencesCard({ settings, isDisabled }) {
       label: t("settings:technician.label"),
       initialText: settings.technicianName,
       isOptional: true,
-      onSave: (name) => update.run({ technicianName: name ?? "" }),
+      onSave: (name) => updateMutation.run({ technicianName: name ?? "" }),
     });
   }
 
@@ -42,7 +44,7 @@ export function PreferencesCard({ settings, isDisabled }) {
       options,
     });
     if (language) {
-      await update.run({ language });
+      await updateMutation.run({ language });
     }
   }
 

@@ -3,10 +3,10 @@ import { HintStrip } from "../../components/HintStrip";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { ReportProgress } from "./ReportProgress";
 
-export function FinishFooter({ finish, noticeId, onFinish }) {
+export function FinishFooter({ finishAction, noticeId, onFinish }) {
   const { t } = useLocalizer();
 
-  if (finish.isRunning) {
+  if (finishAction.isRunning) {
     return <ReportProgress />;
   }
   return (
@@ -15,8 +15,8 @@ export function FinishFooter({ finish, noticeId, onFinish }) {
         <HintStrip role="alert" isAnnounced tone="warning" icon="alert-circle" text={t(`signing:errors.${noticeId}`)} />
       )}
       <Button
-        icon={finish.hasFailed ? "refresh" : "checkmark"}
-        label={t(finish.hasFailed ? "signing:retryFinish" : "signing:finish")}
+        icon={finishAction.hasFailed ? "refresh" : "checkmark"}
+        label={t(finishAction.hasFailed ? "signing:retryFinish" : "signing:finish")}
         haptic="capture"
         onPress={onFinish}
       />

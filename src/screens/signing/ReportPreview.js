@@ -33,14 +33,14 @@ function SendButtons({ job }) {
 export function ReportPreview({ job }) {
   const { t } = useLocalizer();
   const navigation = useNavigation();
-  const context = useAppContext();
+  const appContext = useAppContext();
   // In a short window the page needs all the space, and Regenerate is reached through the menu.
   const hasSummary = !useIsShortWindow();
   const reportFile = useReportFile(job);
   const openMenu = useJobMenu(job);
-  const regenerate = useReportTask(async (options) => {
-    await regenerateReport(context, job.id, options);
-    context.stores.messageStore.getState().showSuccess("signing:preview.regenerated");
+  const regenerateAction = useReportTask(async (options) => {
+    await regenerateReport(appContext, job.id, options);
+    appContext.stores.messageStore.getState().showSuccess("signing:preview.regenerated");
   }, "signing:errors.regenerateFailed");
 
   const menuActions = [
@@ -54,7 +54,7 @@ export function ReportPreview({ job }) {
       icon: "refresh",
       title: t("signing:preview.regenerate"),
       subtitle: t("signing:preview.regenerateDetail"),
-      onSelect: regenerate.run,
+      onSelect: regenerateAction.run,
     },
   ];
 
@@ -62,18 +62,22 @@ export function ReportPreview({ job }) {
     <StackScreen
       title={job.title}
       subtitle={joinParts([job.reportNumber, t("report:revision", { revision: job.revision })])}
-      headerAction={<MenuButton disabled={regenerate.isRunning} onPress={() => openMenu(menuActions)} />}
-      footer={regenerate.isRunning ? <ReportProgress /> : !reportFile.isUnavailable && <SendButtons job={job} />}
+      headerAction={<MenuButton disabled={regenerateAction.isRunning} onPress={() => openMenu(menuActions)} />}
+      footer={regenerateAction.isRunning ? <ReportProgress /> : !reportFile.isUnavailable && <SendButtons job={job} />}
     >
       {hasSummary && (
         <View className={mergeClasses(COLUMN_CLASSES, "pb-3 pt-1")}>
           <OutcomeSummary
             outcomeCounts={job.outcomeCounts}
-            action={{ label: t("signing:preview.regenerate"), disabled: regenerate.isRunning, onPress: regenerate.run }}
+            action={{
+              label: t("signing:preview.regenerate"),
+              disabled: regenerateAction.isRunning,
+              onPress: regenerateAction.run,
+            }}
           />
         </View>
       )}
-      <ReportViewer reportFile={reportFile} onRegenerate={regenerate.run} />
+      <ReportViewer reportFile={reportFile} onRegenerate={regenerateAction.run} />
     </StackScreen>
   );
 }

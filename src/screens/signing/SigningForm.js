@@ -21,8 +21,8 @@ export function SigningForm({ job, signatures }) {
   const navigation = useNavigation();
   const isShortWindow = useIsShortWindow();
   const { control, noticeId, hasCanvasError, hasUnsavedStrokes, submitSignatures } = useSignatureForm(job, signatures);
-  const finish = useFinishJob(job.id);
-  useSigningLeaveGuard({ hasUnsavedStrokes, isFinishing: finish.isRunning });
+  const finishAction = useFinishJob(job.id);
+  useSigningLeaveGuard({ hasUnsavedStrokes, isFinishing: finishAction.isRunning });
 
   const { doneCount, count: totalCount } = getProgressValues(job.outcomeCounts);
   const isReady = totalCount > 0 && doneCount === totalCount;
@@ -35,9 +35,9 @@ export function SigningForm({ job, signatures }) {
       footer={
         isReady && (
           <FinishFooter
-            finish={finish}
+            finishAction={finishAction}
             noticeId={hasCanvasError ? "invalid" : noticeId}
-            onFinish={() => submitSignatures(finish.run)}
+            onFinish={() => submitSignatures(finishAction.run)}
           />
         )
       }
@@ -45,10 +45,10 @@ export function SigningForm({ job, signatures }) {
       <ScreenScrollView>
         <OutcomeSummary
           outcomeCounts={job.outcomeCounts}
-          action={{ label: t("signing:review"), disabled: finish.isRunning, onPress: openOverview }}
+          action={{ label: t("signing:review"), disabled: finishAction.isRunning, onPress: openOverview }}
         />
         {job.mode === "quick" && !isShortWindow && (
-          <View className={finish.isRunning ? "pointer-events-none" : "pointer-events-auto"}>
+          <View className={finishAction.isRunning ? "pointer-events-none" : "pointer-events-auto"}>
             <QuickJobCard job={job} />
           </View>
         )}
@@ -59,7 +59,7 @@ export function SigningForm({ job, signatures }) {
                 key={role}
                 control={control}
                 role={role}
-                isDisabled={finish.isRunning}
+                isDisabled={finishAction.isRunning}
                 className={isShortWindow && "flex-1"}
               />
             ))}

@@ -16,8 +16,8 @@ async function storeTechnicianName(database, drafts) {
 
 /** Returns `{ run, isRunning, hasFailed }`; `run(drafts)` stores the signatures and writes the report. */
 export function useFinishJob(jobId) {
-  const context = useAppContext();
-  const { chartCaptureStore, messageStore } = context.stores;
+  const appContext = useAppContext();
+  const { chartCaptureStore, messageStore } = appContext.stores;
   const [hasFailed, setHasFailed] = useState(false);
 
   const { run, isRunning } = useReportTask(async ({ signal, onProgress }, drafts) => {
@@ -27,11 +27,11 @@ export function useFinishJob(jobId) {
     messageStore.getState().dismissMessage();
     setHasFailed(false);
     try {
-      await storeSignatures(context, jobId, drafts);
-      await storeTechnicianName(context.database, drafts);
+      await storeSignatures(appContext, jobId, drafts);
+      await storeTechnicianName(appContext.database, drafts);
       await chartCaptureStore.getState().captureMissingCharts(jobId, { signal, onProgress: onChartProgress });
       onProgress({ fraction: 0 });
-      await finishJob(context, jobId, { signal, onProgress });
+      await finishJob(appContext, jobId, { signal, onProgress });
       playHaptic("success");
     } catch (error) {
       setHasFailed(true);

@@ -25,7 +25,7 @@ function StaticSection({ title, markdown }) {
   );
 }
 
-function ExpandableSection({ title, markdown, query }) {
+function CollapsibleSection({ title, markdown, query }) {
   const isMatch = countMatchingTerms(`${title}\n${markdown}`, getSearchTerms(query)) > 0;
 
   return (
@@ -41,7 +41,7 @@ export function ArticleScreen({ route }) {
   const { articleId, query = "" } = route.params;
   const { t, language } = useLocalizer();
   const article = getArticle(articleId, language);
-  const Section = article.hasCollapsedSections ? ExpandableSection : StaticSection;
+  const Section = article.hasCollapsedSections ? CollapsibleSection : StaticSection;
 
   return (
     <StackScreen title={article.title} subtitle={t(`support:topics.${article.topicId}.title`)}>

@@ -29,7 +29,7 @@ export function useItemCreation(tree) {
   const { t } = localizer;
   const navigation = useNavigation();
   const { chooseOption, editText } = useDialogs();
-  const nodeCreation = useDatabaseMutation(addNode);
+  const addMutation = useDatabaseMutation(addNode);
 
   function openNodeDialog({ id: parentId, buildingId }, kind) {
     return editText({
@@ -37,7 +37,7 @@ export function useItemCreation(tree) {
       label: t("buildings:field.name"),
       placeholder: t(`buildings:example.${kind}`),
       initialText: suggestNodeName(tree.rows, { kind, parentId }, localizer),
-      onSave: (name) => nodeCreation.run({ buildingId, parentId, kind, name }),
+      onSave: (name) => addMutation.run({ buildingId, parentId, kind, name }),
     });
   }
 

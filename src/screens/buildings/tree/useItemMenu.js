@@ -41,11 +41,11 @@ export function useItemMenu(tree, { addItem, changeParent }) {
   const showSuccess = useMessageStore((state) => state.showSuccess);
   const confirmSubtreeDeletion = useDeletionConfirmation();
 
-  const renaming = useDatabaseMutation(renameNode);
-  const duplication = useDatabaseMutation((connection, row) => duplicateItem(connection, row, localizer), {
+  const renameMutation = useDatabaseMutation(renameNode);
+  const duplicateMutation = useDatabaseMutation((connection, row) => duplicateItem(connection, row, localizer), {
     onSuccess: (name) => showSuccess("buildings:add.done", { name }),
   });
-  const deletion = useAction(async (row) => {
+  const deleteAction = useAction(async (row) => {
     if (await confirmSubtreeDeletion(getSubtreeRows(tree.rows, row.id))) {
       await database.write((connection) => deleteItem(connection, row));
     }
@@ -58,15 +58,15 @@ export function useItemMenu(tree, { addItem, changeParent }) {
       title: localizer.t("buildings:item.rename"),
       label: localizer.t("buildings:field.name"),
       initialText: row.name,
-      onSave: (name) => renaming.run(row, name),
+      onSave: (name) => renameMutation.run(row, name),
     });
   const handlers = {
     addItem,
     changeParent,
     editPoint,
     editName,
-    duplicateRow: duplication.run,
-    deleteRow: deletion.run,
+    duplicateRow: duplicateMutation.run,
+    deleteRow: deleteAction.run,
   };
 
   return function openItemMenu(row) {

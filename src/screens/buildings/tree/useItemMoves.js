@@ -30,7 +30,7 @@ export function useItemMoves(tree, rootRow) {
   const { t } = useLocalizer();
   const { showMenu, openDialog } = useDialogs();
   const showSuccess = useMessageStore((state) => state.showSuccess);
-  const move = useDatabaseMutation(moveItem);
+  const moveMutation = useDatabaseMutation(moveItem);
 
   const describePosition = (row, siblingIds) =>
     t("buildings:structure.position", { position: siblingIds.indexOf(row.id) + 1, siblingCount: siblingIds.length });
@@ -48,7 +48,7 @@ export function useItemMoves(tree, rootRow) {
       recordType: MOVE_TARGET_RECORD_TYPE,
       listRecords: () => listMoveTargets([rootRow, ...tree.rows], row),
     });
-    if (target && (await move.run(row, target.id))) {
+    if (target && (await moveMutation.run(row, target.id))) {
       tree.expandNode(target);
       showSuccess("buildings:move.done", { name: target.name });
     }

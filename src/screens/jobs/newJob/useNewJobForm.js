@@ -37,7 +37,7 @@ export function useNewJobForm(defaultValues) {
   const selectedIds = selectedPoints.map((point) => point.id);
   const allowLeaving = useLeaveGuard(formState.isDirty || excludedIds.size > 0);
 
-  const creation = useDatabaseMutation(createPlannedJob, {
+  const createMutation = useDatabaseMutation(createPlannedJob, {
     onSuccess(jobId) {
       allowLeaving();
       navigation.replace("JobOverview", { jobId });
@@ -46,7 +46,7 @@ export function useNewJobForm(defaultValues) {
 
   const createJob = handleSubmit(async ({ technicianName }) => {
     if (selectedIds.length > 0) {
-      await creation.run({ buildingId, technicianName, pointIds: selectedIds });
+      await createMutation.run({ buildingId, technicianName, pointIds: selectedIds });
     }
   });
 
@@ -57,7 +57,7 @@ export function useNewJobForm(defaultValues) {
     rows,
     selectedPoints,
     hasSelectionError: formState.isSubmitted && buildingId !== null && rowsQuery.isSuccess && selectedIds.length === 0,
-    isCreating: creation.isRunning,
+    isCreating: createMutation.isRunning,
     toggleSelection: (rowId) => setExcludedIds(toggleBranch(rows, rowId, excludedIds)),
     selectAll: () => setExcludedIds(new Set()),
     deselectAll: () => setExcludedIds(new Set([...excludedIds, ...selectedIds])),

@@ -12,7 +12,7 @@ import { SkipDialog } from "../SkipDialog";
 import { useAddPointHere } from "../useAddPointHere";
 import { createAreaScope } from "../useSkipPoint";
 
-function ActionTile({ icon, tone = "accent", label, isBusy = false, onPress }) {
+function AreaActionButton({ icon, tone = "accent", label, isBusy = false, onPress }) {
   return (
     <Touchable
       aria-busy={isBusy}
@@ -55,25 +55,30 @@ export function AreaActions({ jobId, area, onDone }) {
     <View className="flex-row flex-wrap gap-2">
       {pendingIds.length > 0 && (
         <>
-          <ActionTile
+          <AreaActionButton
             icon="lock-closed"
             tone="warning"
             label={noAccessReason}
             isBusy={skipMutation.isRunning}
             onPress={() => skipMutation.run(pendingIds, noAccessReason)}
           />
-          <ActionTile icon="play-skip-forward" tone="warning" label={t("jobs:area.skip")} onPress={skipWithReason} />
+          <AreaActionButton
+            icon="play-skip-forward"
+            tone="warning"
+            label={t("jobs:area.skip")}
+            onPress={skipWithReason}
+          />
         </>
       )}
       {skippedIds.length > 0 && (
-        <ActionTile
+        <AreaActionButton
           icon="arrow-undo"
           label={t("jobs:area.restore")}
           isBusy={restoreMutation.isRunning}
           onPress={() => restoreMutation.run(skippedIds)}
         />
       )}
-      <ActionTile icon="add-circle" label={t("jobs:area.add")} onPress={addPoint} />
+      <AreaActionButton icon="add-circle" label={t("jobs:area.add")} onPress={addPoint} />
     </View>
   );
 }

@@ -16,7 +16,7 @@ import { useScrollToArea } from "./useScrollToArea";
 
 const CARD_PADDING_PT = 14;
 
-const LevelHeader = memo(function LevelHeader({ level }) {
+const LevelProgressHeader = memo(function LevelProgressHeader({ level }) {
   const { t } = useLocalizer();
 
   return (
@@ -65,7 +65,7 @@ export function OverviewList({ jobPoints, outcomeFilter, currentAreaId, onOpenAr
           isLast && "mb-3 rounded-b-card pb-2.5",
         )}
       >
-        {type === "header" && <LevelHeader level={level} />}
+        {type === "header" && <LevelProgressHeader level={level} />}
         {type === "point" && <JobPointRow jobPoint={jobPoint} onPress={() => onOpenPoint(jobPoint)} />}
         {type === "tiles" && (
           <TileRow areas={areas} columnCount={columnCount} currentAreaId={currentAreaId} onOpenArea={openArea} />

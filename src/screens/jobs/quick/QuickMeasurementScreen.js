@@ -27,14 +27,18 @@ function QuickMeasurementForm({ recentProcedures }) {
   });
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
 
-  const creation = useDatabaseMutation(createQuickJob, {
+  const createMutation = useDatabaseMutation(createQuickJob, {
     onSuccess(routeParams) {
       allowLeaving();
       navigation.replace("Runner", routeParams);
     },
   });
   const startMeasurement = form.handleSubmit(({ location, procedure }) =>
-    creation.run({ ...procedure, location, name: localizer.localizeText(getTemplate(procedure.templateId).title) }),
+    createMutation.run({
+      ...procedure,
+      location,
+      name: localizer.localizeText(getTemplate(procedure.templateId).title),
+    }),
   );
 
   return (
@@ -42,7 +46,12 @@ function QuickMeasurementForm({ recentProcedures }) {
       title={t("jobs:quick.title")}
       subtitle={t("jobs:quick.subtitle")}
       footer={
-        <Button icon="play" label={t("jobs:quick.start")} isBusy={creation.isRunning} onPress={startMeasurement} />
+        <Button
+          icon="play"
+          label={t("jobs:quick.start")}
+          isBusy={createMutation.isRunning}
+          onPress={startMeasurement}
+        />
       }
     >
       <ScreenScrollView>

@@ -13,6 +13,6 @@ export function createQuickJobSchema(localizer) {
  */
 export function getQuickJobFormValues(lastProcedure = {}, localizer) {
   const { templateId, parameters } = lastProcedure;
-  const safeParameters = templateId && !hasOwnLimits(getTemplate(templateId)) ? parameters : {};
-  return { location: "", procedure: getProcedureFormValues({ templateId, parameters: safeParameters }, localizer) };
+  const reusableParameters = templateId && !hasOwnLimits(getTemplate(templateId)) ? parameters : {};
+  return { location: "", procedure: getProcedureFormValues({ templateId, parameters: reusableParameters }, localizer) };
 }

@@ -1,10 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { View } from "react-native";
 import { ThemeScope } from "../../../theme/ThemeScope";
-import { InterruptionDialog } from "./InterruptionDialog";
-import { PromptDialog } from "./PromptDialog";
 import { useRunnerStore } from "../RunnerContext";
 import { useConditionHaptic } from "../useConditionHaptic";
+import { InterruptionDialog } from "./InterruptionDialog";
+import { PromptDialog } from "./PromptDialog";
 
 function isInterrupted({ recorderStatus }) {
   return recorderStatus === "lost" || recorderStatus === "interrupted";
@@ -15,7 +15,7 @@ function needsDecision(state) {
 }
 
 /**
- * Shows the dialog that the runner's state calls for over `children`, in the colour `scheme` of the app's other dialogs.
+ * Shows the dialog that the runner's state requires over `children`, in the colour `scheme` of the app's other dialogs.
  * It waits while another screen is on top, whose back button it would otherwise intercept.
  */
 export function RunnerDialogHost({ scheme, children }) {

@@ -45,7 +45,7 @@ export function ManualReading({ reading }) {
   const limit = useRunnerStore((state) => getReadingLimit(state, reading));
   useConditionHaptic(hasManualError, "error");
 
-  // The error stands above the value, where the panel cannot cover it on a short screen.
+  // The error is above the value, where the panel cannot cover it on a short screen.
   return (
     <View>
       {error && <ErrorBadge error={error} text={text} channel={reading.channel} />}

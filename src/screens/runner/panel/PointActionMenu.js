@@ -3,7 +3,7 @@ import { useDialogs } from "../../../components/dialogs/useDialogs";
 import { MenuButton } from "../../../components/MenuButton";
 import { PointActionsContext, useRunnerStore } from "../RunnerContext";
 
-/** The point actions behind one button, for a panel that has no room for their row. */
+/** The point actions behind one button, for a panel that has no space for their row. */
 export function PointActionMenu() {
   const { showMenu } = useDialogs();
   const pointActions = use(PointActionsContext);

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { CountdownRing } from "../CountdownRing";
-import { LiveRun } from "./LiveRun";
-import { useRecorderStore, useRunnerActions, useRunnerStore } from "../RunnerContext";
-import { RunNotices } from "./SensorNotices";
 import { StepButton } from "../panel/StepButton";
-import { StepLayout } from "../StepLayout";
 import { StepText } from "../panel/StepText";
 import { StopButton } from "../panel/StopButton";
+import { useRecorderStore, useRunnerActions, useRunnerStore } from "../RunnerContext";
+import { StepLayout } from "../StepLayout";
+import { LiveRun } from "./LiveRun";
+import { RunNotices } from "./SensorNotices";
 import { useSensorInput } from "./useSensorInput";
 
 function RunCountdown() {
@@ -21,7 +21,7 @@ function RunButton() {
   if (status === "saveFailed") {
     return <StepButton icon="refresh" label={t("common:actions.retry")} onPress={stopSensorRun} />;
   }
-  // A finished run normally moves on by itself. It stays if that write failed or the app was killed first.
+  // A finished run advances to the next step automatically, unless that write failed or the app was killed first.
   if (status === "finished") {
     return <StepButton trailingIcon="arrow-forward" label={t("common:actions.next")} onPress={completeSensorRun} />;
   }

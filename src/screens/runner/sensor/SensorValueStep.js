@@ -2,17 +2,17 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSensorStore } from "../../../state/AppContext";
 import { hasFreshReadings } from "../../../state/runner/sensorInput";
-import { ChannelChoice } from "./ChannelChoice";
 import { CountdownRing } from "../CountdownRing";
 import { InputModeControl } from "../panel/InputModeControl";
+import { StepButton } from "../panel/StepButton";
+import { StepText } from "../panel/StepText";
+import { useRunnerActions, useRunnerStore } from "../RunnerContext";
+import { StepLayout } from "../StepLayout";
+import { ChannelChoice } from "./ChannelChoice";
 import { LiveReading } from "./LiveReading";
 import { LiveRun } from "./LiveRun";
-import { useRunnerActions, useRunnerStore } from "../RunnerContext";
 import { ConnectionNotice } from "./SensorNotices";
 import { SensorProblem, SensorProblemButton } from "./SensorProblem";
-import { StepButton } from "../panel/StepButton";
-import { StepLayout } from "../StepLayout";
-import { StepText } from "../panel/StepText";
 import { useSensorInput } from "./useSensorInput";
 
 function SensorActionButton({ step, sensorInput }) {
@@ -46,7 +46,7 @@ function SensorValue({ step, sensorInput: { bindings, problem } }) {
   );
 }
 
-/** The live value that the user zeroes, captures, or starts a run at. */
+/** A step that shows the live value: zeroing, a single reading, or a timed run before its start. */
 export function SensorValueStep() {
   const step = useRunnerStore((state) => state.step);
   const sensorInput = useSensorInput(step);

@@ -27,8 +27,8 @@ function LocationBanner({ locationPath }) {
   );
 }
 
-/** What the user needs to know on arriving at a point: that it is in another room, and its planning notes. */
-export function PointBriefing() {
+/** Shows a change of location and the planning notes, on the first step of a point. */
+export function PointIntroduction() {
   const { t } = useTranslation("runner");
   const { locationPath, planningNotes } = useRunnerStore((state) => state.jobPoint);
   const isFirstStep = useRunnerStore((state) => state.stepIndex === 0);
