@@ -12,7 +12,8 @@ import { ArchiveEmptyState } from "./ArchiveEmptyState";
 import { ArchiveList } from "./ArchiveList";
 import { ExportPanel } from "./ExportPanel";
 import { FilterBar } from "./FilterBar";
-import { SelectAllButton, SelectionPanel } from "./SelectionPanel";
+import { SelectAllButton } from "./SelectAllButton";
+import { SelectionPanel } from "./SelectionPanel";
 import { useExport } from "./useExport";
 import { useJobSelection } from "./useJobSelection";
 

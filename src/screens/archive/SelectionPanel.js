@@ -7,15 +7,6 @@ import { useAnnouncement } from "../../components/useAnnouncement";
 import { useHardwareBack } from "../../components/useHardwareBack";
 import { useLocalizer } from "../../locales/useLocalizer";
 
-export function SelectAllButton({ selection }) {
-  const { t } = useLocalizer();
-
-  if (selection.isActive && selection.jobIds.length === selection.matchCount) {
-    return <TextButton label={t("archive:selection.deselectAll")} onPress={selection.deselectAll} />;
-  }
-  return <TextButton label={t("archive:selection.selectAll")} onPress={selection.selectAll} />;
-}
-
 export function SelectionPanel({ selection, onExport }) {
   const { t } = useLocalizer();
   useHardwareBack(selection.deselectAll, useIsFocused());

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { Card } from "../../components/Card";
-import { QueryScreen } from "../../components/layout/StackScreen";
+import { QueryScreen } from "../../components/layout/QueryScreen";
 import { getBuildingWithStructure } from "../../database/buildings";
 import { addPoint, updatePoint } from "../../database/structureEdits";
 import { flattenStructure } from "../../domain/structureTree";

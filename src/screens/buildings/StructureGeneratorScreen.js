@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { QueryScreen } from "../../components/layout/StackScreen";
+import { QueryScreen } from "../../components/layout/QueryScreen";
 import { getBuildingWithStructure } from "../../database/buildings";
 import { generateStructure } from "../../database/structureGeneration";
 import { flattenStructure, getChildKinds } from "../../domain/structureTree";

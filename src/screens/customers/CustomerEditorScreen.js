@@ -1,5 +1,5 @@
 import { Card } from "../../components/Card";
-import { QueryScreen } from "../../components/layout/StackScreen";
+import { QueryScreen } from "../../components/layout/QueryScreen";
 import { getCustomer } from "../../database/customers";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";

@@ -1,5 +1,5 @@
-import { useIsFocused, usePreventRemove } from "@react-navigation/native";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useCallback, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { EmptyState } from "../../components/EmptyState";
 import { EntranceView } from "../../components/EntranceView";
@@ -16,19 +16,8 @@ import { mergeClasses } from "../../utils/mergeClasses";
 import { CameraControls } from "./CameraControls";
 import { PhotoScreenFrame } from "./PhotoScreenFrame";
 import { PhotoThumbnail } from "./PhotoThumbnail";
+import { useDeferredRemoval } from "./useDeferredRemoval";
 import { useLibraryPhotos } from "./useLibraryPhotos";
-
-/** Delays leaving the screen while `isBusy`, because unmounting the camera discards a picture that is being taken. */
-function useDeferredRemoval(navigation, isBusy) {
-  const [deferredAction, setDeferredAction] = useState(null);
-  usePreventRemove(isBusy, ({ data }) => setDeferredAction(data.action));
-
-  useEffect(() => {
-    if (deferredAction && !isBusy) {
-      navigation.dispatch(deferredAction);
-    }
-  }, [navigation, deferredAction, isBusy]);
-}
 
 function TorchButton({ isOn, onChange }) {
   const { t } = useLocalizer();

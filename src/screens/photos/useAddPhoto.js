@@ -5,7 +5,8 @@ import { useLocalizer } from "../../locales/useLocalizer";
 import { useAppContext } from "../../state/AppContext";
 import { useAction } from "../../state/useAction";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
-import { useDenialExplanation, useLibraryPhotos } from "./useLibraryPhotos";
+import { useDenialExplanation } from "./useDenialExplanation";
+import { useLibraryPhotos } from "./useLibraryPhotos";
 import { usePhotoPermissions } from "./usePhotoPermissions";
 
 /**

@@ -1,29 +1,8 @@
-import { useDialogs } from "../../components/dialogs/useDialogs";
 import { listPhotos, MAX_PHOTO_COUNT } from "../../database/photos";
-import { useLocalizer } from "../../locales/useLocalizer";
 import { savePhoto } from "../../recording/savePhoto";
 import { useAppContext, useMessageStore } from "../../state/AppContext";
+import { useDenialExplanation } from "./useDenialExplanation";
 import { usePhotoPermissions } from "./usePhotoPermissions";
-
-/** Returns `explainDenial(kind)` for the kind "library" or "both": a dialog that leads to the system settings. */
-export function useDenialExplanation() {
-  const { t } = useLocalizer();
-  const { confirmAction } = useDialogs();
-  const { systemSettings } = useAppContext().services;
-
-  return async function explainDenial(kind) {
-    const isConfirmed = await confirmAction({
-      icon: "lock-closed",
-      tone: "warning",
-      title: t(`photos:denied.${kind}.title`),
-      message: t(`photos:denied.${kind}.message`),
-      confirmLabel: t("common:actions.openSettings"),
-    });
-    if (isConfirmed) {
-      await systemSettings.openAppSettings();
-    }
-  };
-}
 
 /** Returns `addLibraryPhotos()`, which stores the photos that the user picks. It rejects if one cannot be stored. */
 export function useLibraryPhotos(jobPointId) {

@@ -1,8 +1,9 @@
 import { useEffect } from "react";
 import { EntranceView } from "../../components/EntranceView";
 import { HintStrip } from "../../components/HintStrip";
+import { QueryScreen } from "../../components/layout/QueryScreen";
 import { ScreenScrollView } from "../../components/layout/ScreenScrollView";
-import { QueryScreen, StackScreen } from "../../components/layout/StackScreen";
+import { StackScreen } from "../../components/layout/StackScreen";
 import { getPointResult } from "../../database/pointResult";
 import { isJobFinished } from "../../domain/jobStatus";
 import { getOutcome } from "../../domain/outcomes";

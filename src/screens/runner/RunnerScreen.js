@@ -1,13 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useTranslation } from "react-i18next";
-import { QueryScreen } from "../../components/layout/StackScreen";
+import { QueryScreen } from "../../components/layout/QueryScreen";
 import { getInitialRunnerState } from "../../state/runner/createRunnerStore";
 import { useNewRunnerStore } from "../../state/runner/useNewRunnerStore";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 import { ThemeScope, useTheme } from "../../theme/ThemeScope";
-import { RunnerStoreContext } from "./RunnerContext";
 import { RunnerDialogHost } from "./dialogs/RunnerDialogHost";
+import { RunnerStoreContext } from "./RunnerContext";
 import { RunnerView } from "./RunnerView";
 import { useEmptyJobCleanup } from "./useEmptyJobCleanup";
 

@@ -1,55 +1,10 @@
-import { use } from "react";
 import { useTranslation } from "react-i18next";
-import { useDialogs } from "../../components/dialogs/useDialogs";
-import { isRunOpen } from "../../state/runner/runnerSelectors";
 import { useAction } from "../../state/useAction";
 import { useAddPointHere } from "../jobs/useAddPointHere";
-import { useJobNavigation } from "../jobs/useJobNavigation";
-import { useSkipPoint } from "../jobs/useSkipPoint";
 import { useAddPhoto } from "../photos/useAddPhoto";
 import { useEditNote } from "../photos/useEditNote";
-import { RunnerStoreContext, useRunnerStore } from "./RunnerContext";
-
-function useSkipCurrentPoint(allowLeaving) {
-  const { t } = useTranslation("runner");
-  const store = use(RunnerStoreContext);
-  const { confirmAction } = useDialogs();
-  const { continueJob } = useJobNavigation();
-  const skipPoint = useSkipPoint();
-
-  function confirmEndingRun() {
-    return confirmAction({
-      icon: "timer",
-      tone: "warning",
-      title: t("skip.title"),
-      message: t("skip.message"),
-      confirmLabel: t("skip.confirm"),
-      cancelLabel: t("leave.cancel"),
-    });
-  }
-
-  async function flushSamples() {
-    const { actions, jobPoint } = store.getState();
-    if (!(await actions.suspend())) {
-      throw new Error(`Cannot skip jobPointId ${jobPoint.id} while it has unsaved samples`);
-    }
-  }
-
-  return async function skipCurrentPoint() {
-    const { actions, jobPoint } = store.getState();
-    if (isRunOpen(store.getState()) && !(await confirmEndingRun())) {
-      return;
-    }
-    const isSkipped = await skipPoint(jobPoint, { onBeforeSkip: flushSamples });
-    // A run can complete the point while the dialog is open. Its result is then shown.
-    if (isSkipped && !store.getState().isFinished) {
-      allowLeaving();
-      await continueJob(jobPoint.jobId, jobPoint.id);
-    } else {
-      actions.resume();
-    }
-  };
-}
+import { useRunnerStore } from "./RunnerContext";
+import { useSkipCurrentPoint } from "./useSkipCurrentPoint";
 
 /** Returns the four actions on the point, each `{ icon, label, name, count?, isDimmed?, onPress }`. */
 export function usePointActions({ allowLeaving, deferResult }) {

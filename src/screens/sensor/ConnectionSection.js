@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { useSensorStore } from "../../state/AppContext";
 import { ArticleHint } from "./ArticleHint";
+import { isBatteryLow, selectCurrentBattery } from "./batteryLevel";
 import { CalibrationRow } from "./CalibrationRow";
 import { ConnectionFailure } from "./ConnectionFailure";
 import { DeviceCard } from "./DeviceCard";
-import { isBatteryLow, selectCurrentBattery } from "./sensorAppearance";
 
 export function ConnectionSection() {
   const { t } = useTranslation("sensor");

@@ -8,8 +8,9 @@ import { useAnnouncement } from "../../components/useAnnouncement";
 import { joinParts } from "../../domain/text";
 import { useSensorStore } from "../../state/AppContext";
 import { ThemeScope, useTheme } from "../../theme/ThemeScope";
+import { formatBattery, selectCurrentBattery } from "./batteryLevel";
 import { LiveValues } from "./LiveValues";
-import { formatBattery, getDeviceColor, selectCurrentBattery } from "./sensorAppearance";
+import { getDeviceColor } from "./sensorAppearance";
 import { StatusMark } from "./StatusMark";
 
 function DeviceHeader({ connectionStatus }) {

@@ -6,7 +6,8 @@ import { ListRow } from "../../components/ListRow";
 import { joinParts } from "../../domain/text";
 import { useSensorStore } from "../../state/AppContext";
 import { mergeClasses } from "../../utils/mergeClasses";
-import { DEVICE_KIND_STYLES, formatBattery, isBatteryLow } from "./sensorAppearance";
+import { formatBattery, isBatteryLow } from "./batteryLevel";
+import { DEVICE_KIND_STYLES } from "./sensorAppearance";
 
 const BAR_HEIGHT_CLASSES = ["h-[5px]", "h-[8px]", "h-[11px]", "h-[14px]"];
 

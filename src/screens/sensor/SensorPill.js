@@ -8,7 +8,7 @@ import { joinParts } from "../../domain/text";
 import { useSensorStore } from "../../state/AppContext";
 import { useTheme } from "../../theme/ThemeScope";
 import { mergeClasses } from "../../utils/mergeClasses";
-import { formatBattery, selectCurrentBattery } from "./sensorAppearance";
+import { formatBattery, selectCurrentBattery } from "./batteryLevel";
 import { StatusMark } from "./StatusMark";
 
 // Below this window width, at the default text size, a title leaves no space for both the name and the battery level.

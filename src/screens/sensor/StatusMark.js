@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { Icon } from "../../components/Icon";
 import { TONE_CLASSES } from "../../theme/tokens";
 import { mergeClasses } from "../../utils/mergeClasses";
-import { isBatteryLow } from "./sensorAppearance";
+import { isBatteryLow } from "./batteryLevel";
 
 const STATUS_TONES = {
   disconnected: "secondary",

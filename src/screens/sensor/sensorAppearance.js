@@ -2,8 +2,6 @@ import { getMeasurand } from "../../domain/measurands";
 import { getQuantity } from "../../domain/quantities";
 import { QUANTITY_STYLES } from "../../theme/tokens";
 
-const LOW_BATTERY_PERCENT = 15;
-
 /** The icon and colour of each advertised `kind`. */
 export const DEVICE_KIND_STYLES = {
   thermometer: QUANTITY_STYLES.temperature,
@@ -30,17 +28,4 @@ export function getLiveValueFormat(measurandId) {
 
 export function getDeviceColor(device) {
   return QUANTITY_STYLES[getMeasurand(device.channels[0].measurand).quantity].color;
-}
-
-export function isBatteryLow(battery) {
-  return battery !== null && battery <= LOW_BATTERY_PERCENT;
-}
-
-export function formatBattery(battery) {
-  return battery === null ? null : `${battery} %`;
-}
-
-/** Selects the battery level of the sensor store's device while it is connected, and otherwise null. */
-export function selectCurrentBattery({ connectionStatus, device }) {
-  return connectionStatus === "connected" ? device.battery : null;
 }

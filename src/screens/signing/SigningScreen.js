@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { EmptyState } from "../../components/EmptyState";
-import { QueryScreen, StackScreen } from "../../components/layout/StackScreen";
+import { QueryScreen } from "../../components/layout/QueryScreen";
+import { StackScreen } from "../../components/layout/StackScreen";
 import { getJob } from "../../database/jobs";
 import { isJobFinished } from "../../domain/jobStatus";
 import { useLocalizer } from "../../locales/useLocalizer";

@@ -8,9 +8,9 @@ import { restoreSkippedJobPoints, skipJobPoints } from "../../../database/jobPoi
 import { getIdsWithStatus } from "../../../domain/jobAreas";
 import { useLocalizer } from "../../../locales/useLocalizer";
 import { useDatabaseMutation } from "../../../state/useAction";
+import { createAreaScope } from "../createAreaScope";
 import { SkipDialog } from "../SkipDialog";
 import { useAddPointHere } from "../useAddPointHere";
-import { createAreaScope } from "../useSkipPoint";
 
 function AreaActionButton({ icon, tone = "accent", label, isBusy = false, onPress }) {
   return (

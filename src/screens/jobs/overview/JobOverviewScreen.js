@@ -1,7 +1,8 @@
 import { useDeferredValue, useState } from "react";
 import { useDialogs } from "../../../components/dialogs/useDialogs";
 import { EmptyState } from "../../../components/EmptyState";
-import { QueryScreen, StackScreen } from "../../../components/layout/StackScreen";
+import { QueryScreen } from "../../../components/layout/QueryScreen";
+import { StackScreen } from "../../../components/layout/StackScreen";
 import { MenuButton } from "../../../components/MenuButton";
 import { getJobOverview } from "../../../database/jobLists";
 import { getArea } from "../../../domain/jobAreas";

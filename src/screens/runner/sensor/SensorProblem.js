@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { IconTile } from "../../../components/IconTile";
@@ -7,8 +6,7 @@ import { getMaxSensorIntervalMs } from "../../../procedures/stepLimits";
 import { describeMismatch } from "../../../recording/matchChannels";
 import { useSensorStore } from "../../../state/AppContext";
 import { canRepeatZeroing } from "../../../state/runner/runnerSelectors";
-import { useRunnerActions, useRunnerStore } from "../RunnerContext";
-import { StepButton } from "../panel/StepButton";
+import { useRunnerStore } from "../RunnerContext";
 import { useRunnerLayout } from "../useRunnerLayout";
 
 const PROBLEM_STYLES = {
@@ -49,23 +47,4 @@ export function SensorProblem({ problem }) {
       </AppText>
     </View>
   );
-}
-
-/** The main action that resolves `problem`. */
-export function SensorProblemButton({ problem: { kind, channel } }) {
-  const { t } = useLocalizer();
-  const navigation = useNavigation();
-  const { chooseInputMode, repeatZeroing } = useRunnerActions();
-  const canZero = useRunnerStore((state) => kind === "notZeroed" && canRepeatZeroing(state, channel));
-
-  if (kind === "noDevice") {
-    const openSensorScreen = () => navigation.navigate("Sensor", { returnOnConnect: true });
-    return <StepButton icon="bluetooth" label={t("runner:problem.connect")} onPress={openSensorScreen} />;
-  }
-  if (canZero) {
-    return (
-      <StepButton icon="locate" label={t("runner:problem.repeatZeroing")} onPress={() => repeatZeroing(channel)} />
-    );
-  }
-  return <StepButton icon="keypad" label={t("runner:problem.typeInstead")} onPress={() => chooseInputMode("manual")} />;
 }

@@ -12,7 +12,8 @@ import { ChannelChoice } from "./ChannelChoice";
 import { LiveReading } from "./LiveReading";
 import { LiveRun } from "./LiveRun";
 import { ConnectionNotice } from "./SensorNotices";
-import { SensorProblem, SensorProblemButton } from "./SensorProblem";
+import { SensorProblem } from "./SensorProblem";
+import { SensorProblemButton } from "./SensorProblemButton";
 import { useSensorInput } from "./useSensorInput";
 
 function SensorActionButton({ step, sensorInput }) {

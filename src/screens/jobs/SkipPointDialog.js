@@ -1,22 +1,17 @@
-import { useDialogs } from "../../components/dialogs/useDialogs";
 import { listJobPoints } from "../../database/jobPoints";
-import { getArea, getIdsWithStatus } from "../../domain/jobAreas";
+import { getArea } from "../../domain/jobAreas";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
+import { createAreaScope } from "./createAreaScope";
 import { SkipDialog } from "./SkipDialog";
-
-/** Returns the SkipDialog scope for the pending points among an area's `jobPoints`. */
-export function createAreaScope({ kind, name, jobPoints }, { t }) {
-  const jobPointIds = getIdsWithStatus(jobPoints, "pending");
-  return { label: t(`jobs:skip.wholeArea.${kind}`), message: t("jobs:skip.areaMessage", { name }), jobPointIds };
-}
 
 async function listAreaPoints(connection, jobId, areaId) {
   const jobPoints = areaId ? await listJobPoints(connection, jobId) : [];
   return jobPoints.filter((jobPoint) => getArea(jobPoint)?.id === areaId);
 }
 
-function SkipPointDialog({ jobPoint, ...dialogProps }) {
+/** A SkipDialog that offers to skip `jobPoint` or all pending points of its unit. */
+export function SkipPointDialog({ jobPoint, ...dialogProps }) {
   const localizer = useLocalizer();
   const { t } = localizer;
   const area = getArea(jobPoint);
@@ -35,16 +30,4 @@ function SkipPointDialog({ jobPoint, ...dialogProps }) {
   return (
     <SkipDialog scopes={areaScope?.jobPointIds.length > 1 ? [pointScope, areaScope] : [pointScope]} {...dialogProps} />
   );
-}
-
-/**
- * Returns `skipPoint(jobPoint, { onBeforeSkip })`, which offers to skip the point or all pending points of its unit,
- * and resolves to whether the user did. It does not navigate.
- */
-export function useSkipPoint() {
-  const { openDialog } = useDialogs();
-
-  return async function skipPoint(jobPoint, { onBeforeSkip } = {}) {
-    return Boolean(await openDialog(SkipPointDialog, { jobPoint, onBeforeSkip }));
-  };
 }

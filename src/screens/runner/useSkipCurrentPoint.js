@@ -1,0 +1,47 @@
+import { use } from "react";
+import { useTranslation } from "react-i18next";
+import { useDialogs } from "../../components/dialogs/useDialogs";
+import { isRunOpen } from "../../state/runner/runnerSelectors";
+import { SkipPointDialog } from "../jobs/SkipPointDialog";
+import { useJobNavigation } from "../jobs/useJobNavigation";
+import { RunnerStoreContext } from "./RunnerContext";
+
+export function useSkipCurrentPoint(allowLeaving) {
+  const { t } = useTranslation("runner");
+  const store = use(RunnerStoreContext);
+  const { confirmAction, openDialog } = useDialogs();
+  const { continueJob } = useJobNavigation();
+
+  function confirmEndingRun() {
+    return confirmAction({
+      icon: "timer",
+      tone: "warning",
+      title: t("skip.title"),
+      message: t("skip.message"),
+      confirmLabel: t("skip.confirm"),
+      cancelLabel: t("leave.cancel"),
+    });
+  }
+
+  async function flushSamples() {
+    const { actions, jobPoint } = store.getState();
+    if (!(await actions.suspend())) {
+      throw new Error(`Cannot skip jobPointId ${jobPoint.id} while it has unsaved samples`);
+    }
+  }
+
+  return async function skipCurrentPoint() {
+    const { actions, jobPoint } = store.getState();
+    if (isRunOpen(store.getState()) && !(await confirmEndingRun())) {
+      return;
+    }
+    const isSkipped = await openDialog(SkipPointDialog, { jobPoint, onBeforeSkip: flushSamples });
+    // A run can complete the point while the dialog is open. Its result is then shown.
+    if (isSkipped && !store.getState().isFinished) {
+      allowLeaving();
+      await continueJob(jobPoint.jobId, jobPoint.id);
+    } else {
+      actions.resume();
+    }
+  };
+}
