@@ -1,17 +1,17 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useLocalizer } from "../../locales/useLocalizer";
 import { getInputMode } from "../../state/runner/runnerSelectors";
 import { InputModeControl } from "./panel/InputModeControl";
-import { LiveReading } from "./sensor/LiveReading";
+import { StepButton } from "./panel/StepButton";
+import { StepText } from "./panel/StepText";
 import { ProcedureSummary } from "./ProcedureSummary";
 import { useRunnerActions, useRunnerStore } from "./RunnerContext";
-import { StepButton } from "./panel/StepButton";
-import { StepLayout } from "./StepLayout";
-import { StepText } from "./panel/StepText";
+import { LiveReading } from "./sensor/LiveReading";
 import { useSensorInput } from "./sensor/useSensorInput";
+import { StepLayout } from "./StepLayout";
 
 function AnswerButtons() {
-  const { t } = useTranslation("runner");
+  const { t } = useLocalizer();
   const step = useRunnerStore((state) => state.step);
   const { answerStep } = useRunnerActions();
 
@@ -21,13 +21,13 @@ function AnswerButtons() {
     );
   }
   if (step.expectedAnswer === undefined) {
-    return <StepButton label={t("step.confirm")} icon="checkmark-circle" onPress={() => answerStep(true)} />;
+    return <StepButton label={t("runner:step.confirm")} icon="checkmark-circle" onPress={() => answerStep(true)} />;
   }
   // Both answers look alike, so that the layout does not suggest the one that passes.
   return (
     <>
-      <StepButton variant="inverse" label={t("step.no")} onPress={() => answerStep(false)} />
-      <StepButton variant="inverse" label={t("step.yes")} onPress={() => answerStep(true)} />
+      <StepButton variant="inverse" label={t("runner:step.no")} onPress={() => answerStep(false)} />
+      <StepButton variant="inverse" label={t("runner:step.yes")} onPress={() => answerStep(true)} />
     </>
   );
 }

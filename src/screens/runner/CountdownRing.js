@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Circle, Svg } from "react-native-svg";
 import { AppText } from "../../components/AppText";
+import { useLocalizer } from "../../locales/useLocalizer";
 import { useTheme } from "../../theme/ThemeScope";
 import { useRunnerStore } from "./RunnerContext";
 import { useQuantityStyle } from "./useQuantityStyle";
@@ -12,7 +12,7 @@ function formatClock(totalSeconds) {
 
 /** The remaining time of the current timed step, inside a ring that fills as it passes. */
 export function CountdownRing({ remainingSec, size = 56 }) {
-  const { t } = useTranslation("runner");
+  const { t } = useLocalizer();
   const { colors } = useTheme();
   const { color } = useQuantityStyle();
   const durationSec = useRunnerStore((state) => state.step.durationSec);
@@ -27,7 +27,7 @@ export function CountdownRing({ remainingSec, size = 56 }) {
     <View
       accessible
       role="timer"
-      aria-label={t("run.remaining", { time: clockText })}
+      aria-label={t("runner:run.remaining", { time: clockText })}
       className="items-center justify-center"
     >
       <Svg width={size} height={size}>

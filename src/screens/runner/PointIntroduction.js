@@ -1,14 +1,14 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { EntranceView } from "../../components/EntranceView";
 import { HintStrip } from "../../components/HintStrip";
 import { IconTile } from "../../components/IconTile";
 import { formatLocationPath } from "../../domain/text";
+import { useLocalizer } from "../../locales/useLocalizer";
 import { useRunnerStore } from "./RunnerContext";
 
 function LocationBanner({ locationPath }) {
-  const { t } = useTranslation("runner");
+  const { t } = useLocalizer();
 
   return (
     <EntranceView fromScale={0.9}>
@@ -16,7 +16,7 @@ function LocationBanner({ locationPath }) {
         <IconTile icon="walk" tone="white" />
         <View className="flex-1">
           <AppText variant="label" tone="white">
-            {t("briefing.goTo")}
+            {t("runner:briefing.goTo")}
           </AppText>
           <AppText variant="section" tone="white">
             {formatLocationPath(locationPath.slice(-2))}
@@ -29,7 +29,7 @@ function LocationBanner({ locationPath }) {
 
 /** Shows a change of location and the planning notes, on the first step of a point. */
 export function PointIntroduction() {
-  const { t } = useTranslation("runner");
+  const { t } = useLocalizer();
   const { locationPath, planningNotes } = useRunnerStore((state) => state.jobPoint);
   const isFirstStep = useRunnerStore((state) => state.stepIndex === 0);
   const isLocationChange = useRunnerStore((state) => state.isLocationChange);
@@ -40,7 +40,7 @@ export function PointIntroduction() {
   return (
     <>
       {isLocationChange && <LocationBanner locationPath={locationPath} />}
-      {planningNotes ? <HintStrip icon="clipboard" text={t("briefing.notes")} detail={planningNotes} /> : null}
+      {planningNotes ? <HintStrip icon="clipboard" text={t("runner:briefing.notes")} detail={planningNotes} /> : null}
     </>
   );
 }

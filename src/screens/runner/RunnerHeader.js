@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { use } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { IconButton } from "../../components/IconButton";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { useIsNarrowWindow } from "../../components/layout/useIsNarrowWindow";
 import { formatLocationPath } from "../../domain/text";
+import { useLocalizer } from "../../locales/useLocalizer";
 import { JobProgress } from "../jobs/JobProgress";
 import { SensorPill } from "../sensor/SensorPill";
 import { JobContext, useRunnerStore } from "./RunnerContext";
@@ -16,13 +16,13 @@ const CONTROLS_WIDTH_PT = 218;
 const TITLE_CHARACTER_WIDTH_PT = 9.5;
 
 function ExitButton({ job }) {
-  const { t } = useTranslation("runner");
+  const { t } = useLocalizer();
   const navigation = useNavigation();
   const buttonProps =
     job.mode === "planned"
       ? {
           icon: "grid-outline",
-          label: t("overview"),
+          label: t("runner:overview"),
           onPress: () => navigation.popTo("JobOverview", { jobId: job.id }),
         }
       : { icon: "close", label: t("common:actions.close"), onPress: () => navigation.goBack() };

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { useTranslation } from "react-i18next";
 import { QueryScreen } from "../../components/layout/QueryScreen";
+import { useLocalizer } from "../../locales/useLocalizer";
 import { getInitialRunnerState } from "../../state/runner/createRunnerStore";
 import { useNewRunnerStore } from "../../state/runner/useNewRunnerStore";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
@@ -19,7 +19,7 @@ function RunnerStoreProvider({ initialState, children }) {
 }
 
 export function RunnerScreen({ route }) {
-  const { t } = useTranslation("runner");
+  const { t } = useLocalizer();
   const { scheme } = useTheme();
   const isFocused = useIsFocused();
   const query = useDatabaseQuery(getInitialRunnerState, [route.params.jobPointId], QUERY_OPTIONS);
@@ -28,7 +28,7 @@ export function RunnerScreen({ route }) {
   return (
     <ThemeScope scheme="dark" className="flex-1 bg-background">
       {isFocused && <StatusBar style="light" />}
-      <QueryScreen query={query} title={t("title")}>
+      <QueryScreen query={query} title={t("runner:title")}>
         {(initialState) => (
           <RunnerStoreProvider key={initialState.jobPoint.id} initialState={initialState}>
             <RunnerDialogHost scheme={scheme}>

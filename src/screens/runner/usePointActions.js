@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useLocalizer } from "../../locales/useLocalizer";
 import { useAction } from "../../state/useAction";
 import { useAddPointHere } from "../jobs/useAddPointHere";
 import { useAddPhoto } from "../photos/useAddPhoto";
@@ -8,7 +8,7 @@ import { useSkipCurrentPoint } from "./useSkipCurrentPoint";
 
 /** Returns the four actions on the point, each `{ icon, label, name, count?, isDimmed?, onPress }`. */
 export function usePointActions({ allowLeaving, deferResult }) {
-  const { t } = useTranslation("runner");
+  const { t } = useLocalizer();
   const jobPoint = useRunnerStore((state) => state.jobPoint);
   const { addPhoto, photos, isAvailable } = useAddPhoto(jobPoint.id);
   const { editNote, note } = useEditNote(jobPoint.id);
@@ -17,13 +17,19 @@ export function usePointActions({ allowLeaving, deferResult }) {
   const { run } = useAction(deferResult);
 
   return [
-    { icon: "camera", label: t("actions.addPhoto"), count: photos.length, isDimmed: !isAvailable, task: addPhoto },
-    { icon: "create", label: t("actions.note"), count: note ? 1 : 0, task: editNote },
-    { icon: "play-skip-forward", label: t("actions.skip"), task: skipCurrentPoint },
+    {
+      icon: "camera",
+      label: t("runner:actions.addPhoto"),
+      count: photos.length,
+      isDimmed: !isAvailable,
+      task: addPhoto,
+    },
+    { icon: "create", label: t("runner:actions.note"), count: note ? 1 : 0, task: editNote },
+    { icon: "play-skip-forward", label: t("runner:actions.skip"), task: skipCurrentPoint },
     {
       icon: "add-circle",
-      label: t("actions.addHereShort"),
-      name: t("actions.addHere"),
+      label: t("runner:actions.addHereShort"),
+      name: t("runner:actions.addHere"),
       task: () => addPointHere(jobPoint),
     },
   ].map(({ task, ...action }) => ({ name: action.label, ...action, onPress: () => run(task) }));

@@ -1,8 +1,8 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { use, useEffect, useEffectEvent, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useDialogs } from "../../components/dialogs/useDialogs";
 import { useLeaveGuard } from "../../components/forms/useLeaveGuard";
+import { useLocalizer } from "../../locales/useLocalizer";
 import { useAppContext } from "../../state/AppContext";
 import { isRunOpen, isSensorRunOpen } from "../../state/runner/runnerSelectors";
 import { RunnerStoreContext, useRunnerStore } from "./RunnerContext";
@@ -17,10 +17,10 @@ function needsLeaveConfirmation(state) {
 
 function getLeaveMessageKey(state) {
   if (!isSensorRunOpen(state)) {
-    return "leave.manualMessage";
+    return "runner:leave.manualMessage";
   }
   const { status, isFlushFailing } = state.recorder.getState();
-  return isFlushFailing || status === "saveFailed" ? "leave.unsavedMessage" : "leave.sensorMessage";
+  return isFlushFailing || status === "saveFailed" ? "runner:leave.unsavedMessage" : "runner:leave.sensorMessage";
 }
 
 /**
@@ -28,7 +28,7 @@ function getLeaveMessageKey(state) {
  * `allowLeaving()`, and `deferResult(task)`, which keeps the runner on screen until the dialogs of `task` have closed.
  */
 export function useRunnerExit() {
-  const { t } = useTranslation("runner");
+  const { t } = useLocalizer();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { confirmAction, confirmDiscard } = useDialogs();
@@ -51,10 +51,10 @@ export function useRunnerExit() {
     return confirmAction({
       icon: "timer",
       tone: "warning",
-      title: t("leave.title"),
+      title: t("runner:leave.title"),
       message: t(getLeaveMessageKey(state)),
-      confirmLabel: t("leave.confirm"),
-      cancelLabel: t("leave.cancel"),
+      confirmLabel: t("runner:leave.confirm"),
+      cancelLabel: t("runner:leave.cancel"),
     });
   }
 

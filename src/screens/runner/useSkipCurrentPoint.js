@@ -1,13 +1,13 @@
 import { use } from "react";
-import { useTranslation } from "react-i18next";
 import { useDialogs } from "../../components/dialogs/useDialogs";
+import { useLocalizer } from "../../locales/useLocalizer";
 import { isRunOpen } from "../../state/runner/runnerSelectors";
 import { SkipPointDialog } from "../jobs/SkipPointDialog";
 import { useJobNavigation } from "../jobs/useJobNavigation";
 import { RunnerStoreContext } from "./RunnerContext";
 
 export function useSkipCurrentPoint(allowLeaving) {
-  const { t } = useTranslation("runner");
+  const { t } = useLocalizer();
   const store = use(RunnerStoreContext);
   const { confirmAction, openDialog } = useDialogs();
   const { continueJob } = useJobNavigation();
@@ -16,10 +16,10 @@ export function useSkipCurrentPoint(allowLeaving) {
     return confirmAction({
       icon: "timer",
       tone: "warning",
-      title: t("skip.title"),
-      message: t("skip.message"),
-      confirmLabel: t("skip.confirm"),
-      cancelLabel: t("leave.cancel"),
+      title: t("runner:skip.title"),
+      message: t("runner:skip.message"),
+      confirmLabel: t("runner:skip.confirm"),
+      cancelLabel: t("runner:leave.cancel"),
     });
   }
 

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { Card } from "../../components/Card";
 import { EmptyState } from "../../components/EmptyState";
+import { useLocalizer } from "../../locales/useLocalizer";
 import { useAppContext } from "../../state/AppContext";
 import { useAction } from "../../state/useAction";
 import { ArticleHint } from "./ArticleHint";
@@ -14,7 +14,7 @@ const PROBLEMS = {
 };
 
 export function BluetoothProblem({ bluetoothState }) {
-  const { t } = useTranslation("sensor", { keyPrefix: `bluetooth.${bluetoothState}` });
+  const { t } = useLocalizer();
   const { systemSettings } = useAppContext().services;
   const { illustration, articleId, settingsFunctionName } = PROBLEMS[bluetoothState];
   const settingsAction = useAction(() => systemSettings[settingsFunctionName](), {
@@ -26,12 +26,17 @@ export function BluetoothProblem({ bluetoothState }) {
       <Card className="p-0">
         <EmptyState
           illustration={illustration}
-          title={t("title")}
-          message={t("message")}
-          action={settingsFunctionName && { label: t("action"), onPress: settingsAction.run }}
+          title={t(`sensor:bluetooth.${bluetoothState}.title`)}
+          message={t(`sensor:bluetooth.${bluetoothState}.message`)}
+          action={
+            settingsFunctionName && {
+              label: t(`sensor:bluetooth.${bluetoothState}.action`),
+              onPress: settingsAction.run,
+            }
+          }
         />
       </Card>
-      <ArticleHint articleId={articleId} text={t("help")} />
+      <ArticleHint articleId={articleId} text={t(`sensor:bluetooth.${bluetoothState}.help`)} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useLocalizer } from "../../locales/useLocalizer";
 import { useSensorStore } from "../../state/AppContext";
 import { ArticleHint } from "./ArticleHint";
 import { isBatteryLow, selectCurrentBattery } from "./batteryLevel";
@@ -7,7 +7,7 @@ import { ConnectionFailure } from "./ConnectionFailure";
 import { DeviceCard } from "./DeviceCard";
 
 export function ConnectionSection() {
-  const { t } = useTranslation("sensor");
+  const { t } = useLocalizer();
   const connectionStatus = useSensorStore((state) => state.connectionStatus);
   const device = useSensorStore((state) => state.device);
   const battery = useSensorStore(selectCurrentBattery);
@@ -26,8 +26,8 @@ export function ConnectionSection() {
           articleId="lost-connection"
           icon="bluetooth"
           tone="warning"
-          text={t(`interruption.${connectionStatus}`)}
-          detail={t("interruption.advice")}
+          text={t(`sensor:interruption.${connectionStatus}`)}
+          detail={t("sensor:interruption.advice")}
         />
       )}
       {isBatteryLow(battery) && (
@@ -35,8 +35,8 @@ export function ConnectionSection() {
           articleId="lost-connection"
           icon="battery-dead"
           tone="warning"
-          text={t("lowBattery.title")}
-          detail={t("lowBattery.advice")}
+          text={t("sensor:lowBattery.title")}
+          detail={t("sensor:lowBattery.advice")}
         />
       )}
       {device && <CalibrationRow calibrationDate={device.calibrationDate} />}

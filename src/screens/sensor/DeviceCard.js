@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
@@ -6,6 +5,7 @@ import { RadialGlow } from "../../components/RadialGlow";
 import { Spinner } from "../../components/Spinner";
 import { useAnnouncement } from "../../components/useAnnouncement";
 import { joinParts } from "../../domain/text";
+import { useLocalizer } from "../../locales/useLocalizer";
 import { useSensorStore } from "../../state/AppContext";
 import { ThemeScope, useTheme } from "../../theme/ThemeScope";
 import { formatBattery, selectCurrentBattery } from "./batteryLevel";
@@ -14,11 +14,11 @@ import { getDeviceColor } from "./sensorAppearance";
 import { StatusMark } from "./StatusMark";
 
 function DeviceHeader({ connectionStatus }) {
-  const { t } = useTranslation("sensor");
+  const { t } = useLocalizer();
   const { name, model, serialNumber } = useSensorStore((state) => state.device ?? state.targetDevice);
   const battery = useSensorStore(selectCurrentBattery);
-  const details = joinParts([model !== name && model, serialNumber && t("device.serial", { serialNumber })]);
-  const statusText = t(`status.${connectionStatus}`);
+  const details = joinParts([model !== name && model, serialNumber && t("sensor:device.serial", { serialNumber })]);
+  const statusText = t(`sensor:status.${connectionStatus}`);
   useAnnouncement(statusText);
 
   return (
@@ -38,20 +38,20 @@ function DeviceHeader({ connectionStatus }) {
 }
 
 function ConnectingHint() {
-  const { t } = useTranslation("sensor");
+  const { t } = useLocalizer();
 
   return (
     <View className="min-h-16 flex-row items-center gap-3">
       <Spinner />
       <AppText tone="secondary" className="flex-1">
-        {t("connecting")}
+        {t("sensor:connecting")}
       </AppText>
     </View>
   );
 }
 
 function ReconnectButton() {
-  const { t } = useTranslation("sensor");
+  const { t } = useLocalizer();
   const stopScan = useSensorStore((state) => state.stopScan);
   const reconnectLastDevice = useSensorStore((state) => state.reconnectLastDevice);
 
@@ -60,12 +60,12 @@ function ReconnectButton() {
     reconnectLastDevice();
   }
 
-  return <Button isCompact icon="refresh" label={t("actions.reconnect")} onPress={reconnectNow} />;
+  return <Button isCompact icon="refresh" label={t("sensor:actions.reconnect")} onPress={reconnectNow} />;
 }
 
 /** The device that is connected, connecting or lost, on the runner's dark surface. */
 export function DeviceCard() {
-  const { t } = useTranslation("sensor");
+  const { t } = useLocalizer();
   const { colors } = useTheme();
   const connectionStatus = useSensorStore((state) => state.connectionStatus);
   const device = useSensorStore((state) => state.device);
@@ -81,7 +81,7 @@ export function DeviceCard() {
         <Button
           isCompact
           variant="neutral"
-          label={t(device ? "actions.disconnect" : "common:actions.cancel")}
+          label={t(device ? "sensor:actions.disconnect" : "common:actions.cancel")}
           onPress={disconnect}
         />
       </View>

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { useIsNarrowWindow } from "../../components/layout/useIsNarrowWindow";
@@ -30,7 +29,7 @@ function LiveValue({ channel }) {
 }
 
 export function LiveValues({ channels }) {
-  const { t } = useTranslation("sensor");
+  const { t } = useLocalizer();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleChannels = isExpanded ? channels : channels.slice(0, COLLAPSED_CHANNEL_COUNT);
 
@@ -45,7 +44,9 @@ export function LiveValues({ channels }) {
         <TextButton
           aria-expanded={isExpanded}
           className="-mb-2 items-start"
-          label={isExpanded ? t("actions.showFewer") : t("actions.showAll", { channelCount: channels.length })}
+          label={
+            isExpanded ? t("sensor:actions.showFewer") : t("sensor:actions.showAll", { channelCount: channels.length })
+          }
           onPress={() => setIsExpanded(!isExpanded)}
         />
       )}

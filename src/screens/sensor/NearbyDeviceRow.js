@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
 import { joinParts } from "../../domain/text";
+import { useLocalizer } from "../../locales/useLocalizer";
 import { useSensorStore } from "../../state/AppContext";
 import { mergeClasses } from "../../utils/mergeClasses";
 import { formatBattery, isBatteryLow } from "./batteryLevel";
@@ -30,11 +30,17 @@ function SignalBars({ signalLevel }) {
 
 /** With `isNameAmbiguous`, the serial number tells the device from another one of its kind. */
 export function NearbyDeviceRow({ device, isNameAmbiguous }) {
-  const { t } = useTranslation("sensor");
+  const { t } = useLocalizer();
   const connect = useSensorStore((state) => state.connect);
   const { id, name, kind, serialNumber, signalLevel, battery } = device;
-  const details = [t(`kind.${kind}`), isNameAmbiguous && serialNumber && t("device.serial", { serialNumber })];
-  const levels = [t("device.signal", { signalLevel }), battery !== null && t("device.battery", { battery })];
+  const details = [
+    t(`sensor:kind.${kind}`),
+    isNameAmbiguous && serialNumber && t("sensor:device.serial", { serialNumber }),
+  ];
+  const levels = [
+    t("sensor:device.signal", { signalLevel }),
+    battery !== null && t("sensor:device.battery", { battery }),
+  ];
 
   const indicators = (
     <View className="flex-row items-center gap-1.5">

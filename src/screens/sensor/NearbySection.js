@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { Card } from "../../components/Card";
 import { EmptyState } from "../../components/EmptyState";
 import { IconTile } from "../../components/IconTile";
 import { ListCard } from "../../components/ListCard";
 import { ListRow } from "../../components/ListRow";
 import { SectionHeader } from "../../components/SectionHeader";
+import { useLocalizer } from "../../locales/useLocalizer";
 import { useSensorStore } from "../../state/AppContext";
 import { groupItems } from "../../utils/collections";
 import { ArticleHint } from "./ArticleHint";
@@ -12,27 +12,37 @@ import { NearbyDeviceRow } from "./NearbyDeviceRow";
 import { ScanProgress } from "./ScanProgress";
 
 function ScanNote({ noteId }) {
-  const { t } = useTranslation("sensor", { keyPrefix: `scan.${noteId}` });
+  const { t } = useLocalizer();
 
   return (
     <ListCard>
-      <ListRow leading={<IconTile icon="bluetooth" />} title={t("title")} subtitle={t("message")} maxLineCount={4} />
+      <ListRow
+        leading={<IconTile icon="bluetooth" />}
+        title={t(`sensor:scan.${noteId}.title`)}
+        subtitle={t(`sensor:scan.${noteId}.message`)}
+        maxLineCount={4}
+      />
     </ListCard>
   );
 }
 
 function ScanProblem({ problemId, illustration, action }) {
-  const { t } = useTranslation("sensor", { keyPrefix: `scan.${problemId}` });
+  const { t } = useLocalizer();
 
   return (
     <Card className="p-0">
-      <EmptyState illustration={illustration} title={t("title")} message={t("message")} action={action} />
+      <EmptyState
+        illustration={illustration}
+        title={t(`sensor:scan.${problemId}.title`)}
+        message={t(`sensor:scan.${problemId}.message`)}
+        action={action}
+      />
     </Card>
   );
 }
 
 function ScanResults() {
-  const { t } = useTranslation("sensor");
+  const { t } = useLocalizer();
   const scanStatus = useSensorStore((state) => state.scanStatus);
   const nearbyDevices = useSensorStore((state) => state.nearbyDevices);
   const currentDeviceId = useSensorStore((state) => state.device?.id);
@@ -40,7 +50,7 @@ function ScanResults() {
   const devices = nearbyDevices.filter((device) => device.id !== currentDeviceId);
   const devicesByName = groupItems(nearbyDevices, (device) => device.name);
   const searchAction = {
-    label: t(scanStatus === "idle" ? "actions.search" : "actions.searchAgain"),
+    label: t(scanStatus === "idle" ? "sensor:actions.search" : "sensor:actions.searchAgain"),
     onPress: startScan,
   };
 
@@ -52,7 +62,11 @@ function ScanResults() {
   }
   return (
     <>
-      {scanStatus === "scanning" ? <ScanProgress /> : <SectionHeader title={t("scan.title")} action={searchAction} />}
+      {scanStatus === "scanning" ? (
+        <ScanProgress />
+      ) : (
+        <SectionHeader title={t("sensor:scan.title")} action={searchAction} />
+      )}
       {devices.length === 0 ? (
         <ScanNote noteId={scanStatus} />
       ) : (
@@ -71,12 +85,12 @@ function ScanResults() {
 }
 
 export function NearbySection() {
-  const { t } = useTranslation("sensor");
+  const { t } = useLocalizer();
 
   return (
     <>
       <ScanResults />
-      <ArticleHint articleId="pairing" text={t("scan.help")} />
+      <ArticleHint articleId="pairing" text={t("sensor:scan.help")} />
     </>
   );
 }

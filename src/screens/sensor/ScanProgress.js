@@ -1,14 +1,14 @@
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ProgressBar } from "../../components/ProgressBar";
 import { SectionHeader } from "../../components/SectionHeader";
+import { useLocalizer } from "../../locales/useLocalizer";
 import { useSensorStore } from "../../state/AppContext";
 import { SCAN_DURATION_MS } from "../../state/createSensorScan";
 
 const TICK_INTERVAL_MS = 500;
 
 export function ScanProgress() {
-  const { t } = useTranslation("sensor");
+  const { t } = useLocalizer();
   const scanStartedAt = useSensorStore((state) => state.scanStartedAt);
   const [currentTime, setCurrentTime] = useState(Date.now);
   const elapsedMs = Math.min(Math.max(currentTime - (scanStartedAt ?? currentTime), 0), SCAN_DURATION_MS);
@@ -22,10 +22,10 @@ export function ScanProgress() {
   return (
     <>
       <SectionHeader
-        title={t("scan.title")}
-        detail={scanStartedAt ? t("scan.countdown", { remainingSec }) : t("scan.starting")}
+        title={t("sensor:scan.title")}
+        detail={scanStartedAt ? t("sensor:scan.countdown", { remainingSec }) : t("sensor:scan.starting")}
       />
-      <ProgressBar fraction={elapsedMs / SCAN_DURATION_MS} label={t("scan.progress")} />
+      <ProgressBar fraction={elapsedMs / SCAN_DURATION_MS} label={t("sensor:scan.progress")} />
     </>
   );
 }

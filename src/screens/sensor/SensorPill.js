@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
 import { Touchable } from "../../components/Touchable";
 import { joinParts } from "../../domain/text";
+import { useLocalizer } from "../../locales/useLocalizer";
 import { useSensorStore } from "../../state/AppContext";
 import { useTheme } from "../../theme/ThemeScope";
 import { mergeClasses } from "../../utils/mergeClasses";
@@ -19,21 +19,24 @@ const MIN_NAME_WINDOW_WIDTH_PT = 375;
  * and `prefersIcon` replaces the name or status text with an icon.
  */
 export function SensorPill({ isCompact = false, prefersIcon = false }) {
-  const { t } = useTranslation("sensor");
+  const { t } = useLocalizer();
   const { scheme } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const connectionStatus = useSensorStore((state) => state.connectionStatus);
   const deviceName = useSensorStore((state) => state.device?.name);
   const battery = useSensorStore(selectCurrentBattery);
-  const statusText = t(`status.${connectionStatus}`);
+  const statusText = t(`sensor:status.${connectionStatus}`);
   const title = connectionStatus === "connected" ? deviceName.split(" ")[0] : statusText;
   const hasIconOnly = prefersIcon && battery === null;
   const hasTitle = battery === null ? !hasIconOnly : !isCompact && width / fontScale >= MIN_NAME_WINDOW_WIDTH_PT;
 
   return (
     <Touchable
-      aria-label={joinParts([deviceName, statusText, battery !== null && t("device.battery", { battery })], ", ")}
+      aria-label={joinParts(
+        [deviceName, statusText, battery !== null && t("sensor:device.battery", { battery })],
+        ", ",
+      )}
       className={mergeClasses(
         "min-h-12 shrink flex-row items-center gap-1.5 rounded-full px-3.5",
         isCompact ? "max-w-[136px]" : "max-w-[164px]",

@@ -1,9 +1,9 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
-import { useTranslation } from "react-i18next";
 import { ScreenScrollView } from "../../components/layout/ScreenScrollView";
 import { StackScreen } from "../../components/layout/StackScreen";
 import { isBluetoothUnavailable } from "../../domain/SensorError";
+import { useLocalizer } from "../../locales/useLocalizer";
 import { useAppContext, useSensorStore } from "../../state/AppContext";
 import { playHaptic } from "../../utils/haptics";
 import { BluetoothProblem } from "./BluetoothProblem";
@@ -33,14 +33,14 @@ function useConnectionFeedback({ returnOnConnect }) {
 }
 
 export function SensorScreen({ route }) {
-  const { t } = useTranslation("sensor");
+  const { t } = useLocalizer();
   const bluetoothState = useSensorStore((state) => state.bluetoothState);
   const isUnavailable = isBluetoothUnavailable(bluetoothState);
   useAutomaticScan();
   useConnectionFeedback({ returnOnConnect: route.params?.returnOnConnect });
 
   return (
-    <StackScreen title={t("title")} subtitle={t(`bluetooth.${bluetoothState}.status`)}>
+    <StackScreen title={t("sensor:title")} subtitle={t(`sensor:bluetooth.${bluetoothState}.status`)}>
       <ScreenScrollView>
         {isUnavailable && <BluetoothProblem bluetoothState={bluetoothState} />}
         <ConnectionSection />

@@ -1,17 +1,17 @@
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
-import { Keypad } from "../../../components/Keypad";
 import { useLocalizer } from "../../../locales/useLocalizer";
 import { getActiveReading, isRunOpen, listManualReadings } from "../../../state/runner/runnerSelectors";
 import { useAction } from "../../../state/useAction";
 import { InputModeControl } from "../panel/InputModeControl";
-import { ManualReading } from "./ManualReading";
-import { useRunnerActions, useRunnerStore } from "../RunnerContext";
 import { StepButton } from "../panel/StepButton";
-import { StepLayout } from "../StepLayout";
 import { StepText } from "../panel/StepText";
+import { useRunnerActions, useRunnerStore } from "../RunnerContext";
+import { StepLayout } from "../StepLayout";
 import { useRunnerLayout } from "../useRunnerLayout";
 import { ValueTab } from "../ValueTab";
+import { Keypad } from "./Keypad";
+import { ManualReading } from "./ManualReading";
 
 // A key press re-renders only the components that show the text.
 function omitManualText({ manualText, ...state }) {
@@ -61,11 +61,7 @@ export function ManualValueStep() {
     <>
       <InputModeControl />
       {editableReadings.length > 1 && <ReadingTabs readings={editableReadings} activeIndex={reading.index} />}
-      <Keypad
-        decimalSeparator={decimalSeparator}
-        isCompact={isVeryShort}
-        onKeyPress={(key) => pressKey(key, decimalSeparator)}
-      />
+      <Keypad isCompact={isVeryShort} onKeyPress={(key) => pressKey(key, decimalSeparator)} />
     </>
   );
   const submitButton = <StepButton key={reading.index} {...buttonProps} onPress={() => submitManualValue(locale)} />;

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { SegmentedControl } from "../../../components/SegmentedControl";
+import { useLocalizer } from "../../../locales/useLocalizer";
 import { acceptsSensor, getInputMode, isRunOpen } from "../../../state/runner/runnerSelectors";
 import { useRunnerActions, useRunnerStore } from "../RunnerContext";
 
@@ -7,15 +7,20 @@ const INPUT_MODES = ["sensor", "manual"];
 
 /** "Sensor" or "Type in", on every step that accepts a sensor, until its run starts. */
 export function InputModeControl() {
-  const { t } = useTranslation("runner");
+  const { t } = useLocalizer();
   const isAvailable = useRunnerStore((state) => acceptsSensor(state) && !isRunOpen(state));
   const inputMode = useRunnerStore(getInputMode);
   const { chooseInputMode } = useRunnerActions();
-  const options = INPUT_MODES.map((value) => ({ value, label: t(`inputMode.${value}`) }));
+  const options = INPUT_MODES.map((value) => ({ value, label: t(`runner:inputMode.${value}`) }));
 
   return (
     isAvailable && (
-      <SegmentedControl label={t("inputMode.label")} options={options} value={inputMode} onChange={chooseInputMode} />
+      <SegmentedControl
+        label={t("runner:inputMode.label")}
+        options={options}
+        value={inputMode}
+        onChange={chooseInputMode}
+      />
     )
   );
 }

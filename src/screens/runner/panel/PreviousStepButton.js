@@ -1,11 +1,11 @@
-import { useTranslation } from "react-i18next";
 import { IconButton } from "../../../components/IconButton";
+import { useLocalizer } from "../../../locales/useLocalizer";
 import { canGoBack } from "../../../state/runner/runnerSelectors";
 import { useAction } from "../../../state/useAction";
 import { useRunnerActions, useRunnerStore } from "../RunnerContext";
 
 export function PreviousStepButton() {
-  const { t } = useTranslation("runner");
+  const { t } = useLocalizer();
   const isAvailable = useRunnerStore(canGoBack);
   const { run } = useAction(useRunnerActions().goBack);
 
@@ -15,7 +15,7 @@ export function PreviousStepButton() {
   return (
     <IconButton
       icon="arrow-undo-outline"
-      label={t("step.previous")}
+      label={t("runner:step.previous")}
       className="h-14 w-14 rounded-control bg-primary/10"
       onPress={run}
     />

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
+import { useLocalizer } from "../../../locales/useLocalizer";
 import { StepButton } from "./StepButton";
 
 export function StopButton({ onPress }) {
-  const { t } = useTranslation("runner");
-  return <StepButton variant="inverse" icon="stop" label={t("run.stop")} onPress={onPress} />;
+  const { t } = useLocalizer();
+  return <StepButton variant="inverse" icon="stop" label={t("runner:run.stop")} onPress={onPress} />;
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { HintStrip } from "../../../components/HintStrip";
+import { useLocalizer } from "../../../locales/useLocalizer";
 import { useSensorStore } from "../../../state/AppContext";
 import { useRecorderStore } from "../RunnerContext";
 
@@ -13,17 +13,19 @@ function BluetoothStrip(stripProps) {
 
 /** Reports a lost connection outside a run. */
 export function ConnectionNotice() {
-  const { t } = useTranslation("runner");
+  const { t } = useLocalizer();
   const connectionStatus = useSensorStore((state) => state.connectionStatus);
 
   return (
-    ["reconnecting", "lost"].includes(connectionStatus) && <BluetoothStrip text={t(`sensor.${connectionStatus}`)} />
+    ["reconnecting", "lost"].includes(connectionStatus) && (
+      <BluetoothStrip text={t(`runner:sensor.${connectionStatus}`)} />
+    )
   );
 }
 
 /** Reports that a run receives no readings or cannot store them. */
 export function RunNotices({ hasRunDevice }) {
-  const { t } = useTranslation("runner");
+  const { t } = useLocalizer();
   const status = useRecorderStore((state) => state.status);
   const deviceName = useRecorderStore((state) => state.device?.name);
   const isFlushFailing = useRecorderStore((state) => state.isFlushFailing);
@@ -32,8 +34,8 @@ export function RunNotices({ hasRunDevice }) {
     <>
       {["reconnecting", "lost"].includes(status) && (
         <BluetoothStrip
-          text={t("sensor.reconnecting")}
-          detail={hasRunDevice ? null : t("run.otherDevice", { deviceName })}
+          text={t("runner:sensor.reconnecting")}
+          detail={hasRunDevice ? null : t("runner:run.otherDevice", { deviceName })}
         />
       )}
       {(isFlushFailing || status === "saveFailed") && (
@@ -41,8 +43,8 @@ export function RunNotices({ hasRunDevice }) {
           isAnnounced
           icon="warning"
           tone="fail"
-          text={t("run.unsaved.title")}
-          detail={t("run.unsaved.message")}
+          text={t("runner:run.unsaved.title")}
+          detail={t("runner:run.unsaved.message")}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useLocalizer } from "../../../locales/useLocalizer";
 import { CountdownRing } from "../CountdownRing";
 import { StepButton } from "../panel/StepButton";
 import { StepText } from "../panel/StepText";
@@ -14,7 +14,7 @@ function RunCountdown() {
 }
 
 function RunButton() {
-  const { t } = useTranslation();
+  const { t } = useLocalizer();
   const status = useRunnerStore((state) => state.recorderStatus);
   const { requestSensorStop, stopSensorRun, completeSensorRun } = useRunnerActions();
 

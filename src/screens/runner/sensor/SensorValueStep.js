@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useLocalizer } from "../../../locales/useLocalizer";
 import { useSensorStore } from "../../../state/AppContext";
 import { hasFreshReadings } from "../../../state/runner/sensorInput";
 import { CountdownRing } from "../CountdownRing";
@@ -17,14 +17,14 @@ import { SensorProblemButton } from "./SensorProblemButton";
 import { useSensorInput } from "./useSensorInput";
 
 function SensorActionButton({ step, sensorInput }) {
-  const { t } = useTranslation("runner");
+  const { t } = useLocalizer();
   const { zeroSensor, captureReading, startSensorRun } = useRunnerActions();
   const isReady = useSensorStore((state) => hasFreshReadings(sensorInput, state.readings));
   const { problem } = sensorInput;
   const buttonPropsByKind = {
-    checkbox: { icon: "locate", label: t("sensor.zero"), onPress: zeroSensor },
+    checkbox: { icon: "locate", label: t("runner:sensor.zero"), onPress: zeroSensor },
     live_value: { trailingIcon: "arrow-forward", label: t("common:actions.next"), onPress: captureReading },
-    timed_log: { icon: "play", label: t("run.start"), onPress: startSensorRun },
+    timed_log: { icon: "play", label: t("runner:run.start"), onPress: startSensorRun },
   };
 
   if (problem && problem.kind !== "channelChoice") {

@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Badge } from "../../../components/Badge";
 import { createStabilityDetector } from "../../../domain/stability";
+import { useLocalizer } from "../../../locales/useLocalizer";
 import { convertReading } from "../../../recording/sensorSource";
 import { useSensorStore } from "../../../state/AppContext";
 import { playHaptic } from "../../../utils/haptics";
 
 export function StabilityBadge({ binding: { channel, deviceChannel, zeroOffset } }) {
-  const { t } = useTranslation("runner");
+  const { t } = useLocalizer();
   const navigation = useNavigation();
   const subscribeToReadings = useSensorStore((state) => state.subscribeToReadings);
   const [isStable, setIsStable] = useState(false);
@@ -29,8 +29,8 @@ export function StabilityBadge({ binding: { channel, deviceChannel, zeroOffset }
   }, [isStable, navigation]);
 
   return isStable ? (
-    <Badge icon="lock-closed" tone="accent" label={t("sensor.stable")} />
+    <Badge icon="lock-closed" tone="accent" label={t("runner:sensor.stable")} />
   ) : (
-    <Badge icon="pulse" label={t("sensor.settling")} />
+    <Badge icon="pulse" label={t("runner:sensor.settling")} />
   );
 }

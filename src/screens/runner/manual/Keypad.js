@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { mergeClasses } from "../utils/mergeClasses";
-import { AppText } from "./AppText";
-import { Icon } from "./Icon";
-import { Touchable } from "./Touchable";
+import { AppText } from "../../../components/AppText";
+import { Icon } from "../../../components/Icon";
+import { Touchable } from "../../../components/Touchable";
+import { useLocalizer } from "../../../locales/useLocalizer";
+import { mergeClasses } from "../../../utils/mergeClasses";
 
 const KEY_ROWS = [
   ["1", "2", "3"],
@@ -21,8 +21,8 @@ const COMPACT_KEY_ROWS = [
 const KEY_CLASSES = "items-center justify-center rounded-control";
 
 /** The keypad for measured values, since system keypads lack the minus key or the comma. Keys are those of `applyKey`. */
-export function Keypad({ decimalSeparator, isCompact, onKeyPress }) {
-  const { t } = useTranslation("runner");
+export function Keypad({ isCompact, onKeyPress }) {
+  const { t, decimalSeparator } = useLocalizer();
   const symbols = { sign: "±", separator: decimalSeparator };
 
   return (
@@ -33,7 +33,7 @@ export function Keypad({ decimalSeparator, isCompact, onKeyPress }) {
             {keys.map((key) => (
               <Touchable
                 key={key}
-                aria-label={symbols[key] ? t(`keypad.${key}`) : key}
+                aria-label={symbols[key] ? t(`runner:keypad.${key}`) : key}
                 className={mergeClasses(KEY_CLASSES, "flex-1 bg-primary/15", isCompact ? "h-12" : "h-[52px]")}
                 onPress={() => onKeyPress(key)}
               >
