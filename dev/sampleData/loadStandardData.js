@@ -4,14 +4,9 @@ import { updateSettings } from "../../src/database/settings";
 import { finishSampleJob } from "./finishSampleJob";
 import { createSampleCustomer } from "./sampleBuildings";
 import { createSamplePlannedJob, createSampleQuickJob, measureSampleTaps } from "./sampleJobs";
+import { FLUE_GAS_POINT, GAS_TIGHTNESS_POINT } from "./samplePoints";
+import { SAMPLE_SETTINGS } from "./sampleSettings";
 
-const SETTINGS = {
-  companyName: "Example Haustechnik",
-  companyAddress: "Werkstraße 1, 20095 Hamburg",
-  companyPhone: "+49 40 5550 9000",
-  companyEmail: "office@example.com",
-  technicianName: "M. Example",
-};
 const SCHOOL_AUTHORITY = {
   name: "Schulverband Altona",
   street: "Rathausplatz 2",
@@ -34,17 +29,10 @@ const SCHOOL_BUILDING = {
   })),
 };
 const FLUE_GAS_JOB = {
-  templateId: "flue-gas-loss",
-  location: "Kirchweg 21",
-  parameters: { fuel: "mainsGas", ratedOutput: "upTo25" },
+  ...FLUE_GAS_POINT,
   values: { oxygen: 9.2, flueTemperature: 214, airTemperature: 19 },
 };
-const GAS_TIGHTNESS_JOB = {
-  templateId: "gas-tightness",
-  location: "Am Mühlbach 3",
-  parameters: { pipeSection: "Meter to boiler", pipeVolume: "under100" },
-  values: 152.4,
-};
+const GAS_TIGHTNESS_JOB = { ...GAS_TIGHTNESS_POINT, values: 152.4 };
 
 const getPastTimestamp = (ageInHours) => subHours(new Date(), ageInHours).toISOString();
 
@@ -85,7 +73,7 @@ export async function createJobInProgress(connection, customerId) {
 /** Fills the app like a small firm's after a week: three customers, a draft, a job in progress, three finished jobs. */
 export async function loadStandardData(context) {
   const { database } = context;
-  await database.write((connection) => updateSettings(connection, SETTINGS));
+  await database.write((connection) => updateSettings(connection, SAMPLE_SETTINGS));
   const customerId = await database.write((connection) => createSampleCustomer(connection));
   const { jobId: draftJobId } = await database.write(async (connection) =>
     createSamplePlannedJob(connection, {

@@ -1,20 +1,16 @@
-import { createQuickJob } from "../../src/database/jobCreation";
+import { subHours } from "date-fns";
 import { attachCustomer } from "../../src/database/jobs";
 import { finishSampleJob } from "./finishSampleJob";
-import { measureJobPoint } from "./measureJobPoint";
+import { createSampleQuickJob } from "./sampleJobs";
 
-const MS_PER_HOUR = 3_600_000;
-
-/** Measures and finishes a quick job and returns its id. `options` are those of createQuickJob and measureJobPoint. */
-export async function createFinishedQuickJob(context, options = {}) {
-  const { customerId, finishedAt, values = 58, source, stepAnswers, ...point } = options;
-  const jobId = await context.database.write(async (connection) => {
-    const job = await createQuickJob(connection, { templateId: "general-temperature", name: "Temperature", ...point });
+/** Measures and finishes a quick job and returns its id. `jobOptions` are those of `createSampleQuickJob`. */
+export async function createFinishedQuickJob(context, { customerId, finishedAt, ...jobOptions } = {}) {
+  const { jobId } = await context.database.write(async (connection) => {
+    const ids = await createSampleQuickJob(connection, { name: "Temperature", values: 58, ...jobOptions });
     if (customerId) {
-      await attachCustomer(connection, job.jobId, customerId);
+      await attachCustomer(connection, ids.jobId, customerId);
     }
-    await measureJobPoint(connection, job.jobPointId, { values, source, stepAnswers });
-    return job.jobId;
+    return ids;
   });
   await finishSampleJob(context, jobId, { finishedAt });
   return jobId;
@@ -24,7 +20,7 @@ export async function createFinishedQuickJob(context, options = {}) {
 export async function createFinishedQuickJobs(context, jobCount, options) {
   const jobIds = [];
   for (let index = 0; index < jobCount; index++) {
-    const finishedAt = new Date(Date.now() - index * MS_PER_HOUR).toISOString();
+    const finishedAt = subHours(new Date(), index).toISOString();
     jobIds.push(await createFinishedQuickJob(context, { location: `Kirchweg ${index + 1}`, finishedAt, ...options }));
   }
   return jobIds;

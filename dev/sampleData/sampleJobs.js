@@ -7,22 +7,29 @@ import { measureJobPoint } from "./measureJobPoint";
 import { createSampleBuilding } from "./sampleBuildings";
 
 const STAGNANT_WATER_CELSIUS = 22;
-const TAP_TIME_CONSTANT_MS = 11_000;
+const TAP_TIME_CONSTANT_MS = 12_000;
 
-/** Creates a draft over a new sample building. `options` are those of `createSampleBuilding`. */
-export async function createSamplePlannedJob(connection, options) {
-  const buildingId = await createSampleBuilding(connection, options);
-  const jobId = await createPlannedJob(connection, { buildingId });
+/** Creates a draft for a new sample building. `buildingOptions` are those of `createSampleBuilding`. */
+export async function createSamplePlannedJob(connection, { technicianName, ...buildingOptions } = {}) {
+  const buildingId = await createSampleBuilding(connection, buildingOptions);
+  const jobId = await createPlannedJob(connection, { buildingId, technicianName });
   return { buildingId, jobId, jobPoints: await listJobPoints(connection, jobId) };
 }
 
-/** Creates a quick job. With `values`, its point is measured. */
-export async function createSampleQuickJob(connection, { templateId = "general-temperature", values, ...fields } = {}) {
+/** Creates a quick job, which is measured if `options` has `values`, and returns `{ jobId, jobPointId }`. */
+export async function createSampleQuickJob(connection, options = {}) {
+  const { templateId = "general-temperature", values, source, stepAnswers, ...fields } = options;
   const ids = await createQuickJob(connection, { templateId, name: getTemplate(templateId).title.en, ...fields });
   if (values !== undefined) {
-    await measureJobPoint(connection, ids.jobPointId, { values });
+    await measureJobPoint(connection, ids.jobPointId, { values, source, stepAnswers });
   }
   return ids;
+}
+
+/** Returns the `values` of a tap that reaches `finalCelsius` within 30 s. */
+export function createTapValues(finalCelsius) {
+  return ({ offsetMs }) =>
+    finalCelsius + (STAGNANT_WATER_CELSIUS - finalCelsius) * Math.exp(-((offsetMs / TAP_TIME_CONSTANT_MS) ** 2.5));
 }
 
 function getFinalCelsius(jobPoint, isFailing) {
@@ -40,9 +47,7 @@ export async function measureSampleTaps(connection, jobPoints, { lockedUnits = [
     if (lockedUnits.includes(unitName)) {
       await skipJobPoints(connection, [jobPoint.id], "No access");
     } else {
-      const finalCelsius = getFinalCelsius(jobPoint, failingUnits.includes(unitName));
-      const values = ({ offsetMs }) =>
-        finalCelsius + (STAGNANT_WATER_CELSIUS - finalCelsius) * Math.exp(-((offsetMs / TAP_TIME_CONSTANT_MS) ** 3));
+      const values = createTapValues(getFinalCelsius(jobPoint, failingUnits.includes(unitName)));
       await measureJobPoint(connection, jobPoint.id, { values, source });
     }
   }

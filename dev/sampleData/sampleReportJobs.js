@@ -1,28 +1,16 @@
-import { createPlannedJob, createQuickJob } from "../../src/database/jobCreation";
-import { listJobPoints } from "../../src/database/jobPoints";
 import { skipJobPoints } from "../../src/database/jobPointSkipping";
 import { measureJobPoint } from "./measureJobPoint";
-import { createSampleBuilding } from "./sampleBuildings";
-
-const START_TEMPERATURE = 22;
-const TAP_TIME_CONSTANT_MS = 12_000;
-
-/** Returns the values of a tap that reaches `finalTemperature` within 30 s. */
-export function createTapValues(finalTemperature) {
-  return ({ offsetMs }) =>
-    finalTemperature + (START_TEMPERATURE - finalTemperature) * Math.exp(-((offsetMs / TAP_TIME_CONSTANT_MS) ** 2.5));
-}
+import { createSamplePlannedJob, createSampleQuickJob, createTapValues } from "./sampleJobs";
 
 /** Creates a quick job that is ready to sign and returns `{ jobId, jobPointId }`. */
-export async function createMeasuredQuickJob(connection, { values = 58.4, source, stepAnswers, ...point } = {}) {
-  const ids = await createQuickJob(connection, {
+export function createMeasuredQuickJob(connection, options) {
+  return createSampleQuickJob(connection, {
     templateId: "hot-tap",
     name: "Hot tap",
     location: "Kirchweg 21",
-    ...point,
+    values: 58.4,
+    ...options,
   });
-  await measureJobPoint(connection, ids.jobPointId, { values, source, stepAnswers });
-  return ids;
 }
 
 /**
@@ -31,10 +19,8 @@ export async function createMeasuredQuickJob(connection, { values = 58.4, source
  */
 export async function createMeasuredBuildingJob(connection, options = {}) {
   const { failedIndexes = [], skippedIndexes = [], source, ...buildingOptions } = options;
-  const buildingId = await createSampleBuilding(connection, buildingOptions);
-  const jobId = await createPlannedJob(connection, { buildingId, technicianName: "M. Example" });
-  const jobPoints = await listJobPoints(connection, jobId);
-  for (const [index, { id, templateId }] of jobPoints.entries()) {
+  const job = await createSamplePlannedJob(connection, { ...buildingOptions, technicianName: "M. Example" });
+  for (const [index, { id, templateId }] of job.jobPoints.entries()) {
     const passingTemperature = templateId === "hot-tap" ? 58.4 : 11.8;
     const values = createTapValues(failedIndexes.includes(index) ? 51.2 : passingTemperature);
     if (skippedIndexes.includes(index)) {
@@ -43,5 +29,5 @@ export async function createMeasuredBuildingJob(connection, options = {}) {
       await measureJobPoint(connection, id, { values, source });
     }
   }
-  return { jobId, buildingId, jobPoints };
+  return job;
 }

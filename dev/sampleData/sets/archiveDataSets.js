@@ -3,6 +3,7 @@ import { getJobRow } from "../../../src/database/jobLifeCycle";
 import { finishSampleJob } from "../finishSampleJob";
 import { createFinishedQuickJob, createFinishedQuickJobs } from "../sampleArchive";
 import { createSampleCustomer } from "../sampleBuildings";
+import { FLUE_GAS_POINT, GAS_TIGHTNESS_POINT } from "../samplePoints";
 import { createMeasuredBuildingJob } from "../sampleReportJobs";
 
 const BUILDING_JOBS = [
@@ -15,17 +16,13 @@ const QUICK_JOBS = [
   {
     ageInDays: 1,
     name: "Gas tightness test",
-    location: "Am Mühlbach 3",
-    templateId: "gas-tightness",
-    parameters: { pipeSection: "Meter to boiler", pipeVolume: "under100" },
+    ...GAS_TIGHTNESS_POINT,
     values: 152,
   },
   {
     ageInDays: 2,
     name: "Flue gas loss",
-    location: "Kirchweg 21",
-    templateId: "flue-gas-loss",
-    parameters: { fuel: "mainsGas", ratedOutput: "upTo25" },
+    ...FLUE_GAS_POINT,
     values: { oxygen: 11, flueTemperature: 190, airTemperature: 20 },
   },
   { ageInDays: 35, name: "Room climate", templateId: "general-humidity", values: 48 },

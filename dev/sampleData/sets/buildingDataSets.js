@@ -1,10 +1,9 @@
 import { saveBuilding } from "../../../src/database/buildings";
-import { createPlannedJob } from "../../../src/database/jobCreation";
-import { listJobPoints } from "../../../src/database/jobPoints";
 import { skipJobPoints } from "../../../src/database/jobPointSkipping";
 import { finishSampleJob } from "../finishSampleJob";
-import { measureJobPoint } from "../measureJobPoint";
 import { createSampleBuilding, createSampleCustomer } from "../sampleBuildings";
+import { createSamplePlannedJob } from "../sampleJobs";
+import { createMeasuredBuildingJob } from "../sampleReportJobs";
 
 const CONTACTS = [
   { name: "Petra Lange", role: "Property manager", phone: "+49 40 5550 1234", email: "lange@example.com" },
@@ -26,26 +25,15 @@ export const buildingDataSets = {
       const customerId = await createSampleCustomer(connection, { contacts: CONTACTS });
       await createSampleBuilding(connection, { customerId, name: "Hafenweg 2", floorCount: 2, unitCount: 2 });
       await saveBuilding(connection, { customerId, name: "Parkring 40", notes: "Key from the caretaker in Flat 1." });
-      const buildingId = await createSampleBuilding(connection, { customerId, floorCount, unitCount });
-      const jobId = await createPlannedJob(connection, { buildingId });
-      const firstFlatPoints = (await listJobPoints(connection, jobId)).slice(0, 4);
-      await skipJobPoints(
-        connection,
-        firstFlatPoints.map(({ id }) => id),
-        "No access",
-      );
+      const { buildingId, jobPoints } = await createSamplePlannedJob(connection, { customerId, floorCount, unitCount });
+      const firstUnitPointIds = jobPoints.slice(0, 4).map(({ id }) => id);
+      await skipJobPoints(connection, firstUnitPointIds, "No access");
       return { customerId, buildingId };
     });
   },
 
   async customerWithReport(context) {
-    const jobId = await context.database.write(async (connection) => {
-      const plannedJobId = await createPlannedJob(connection, { buildingId: await createSampleBuilding(connection) });
-      for (const { id, templateId } of await listJobPoints(connection, plannedJobId)) {
-        await measureJobPoint(connection, id, { values: templateId === "hot-tap" ? 58.4 : 12.6 });
-      }
-      return plannedJobId;
-    });
+    const { jobId } = await context.database.write((connection) => createMeasuredBuildingJob(connection));
     await finishSampleJob(context, jobId);
   },
 };

@@ -3,13 +3,8 @@ import { updateSettings } from "../../../src/database/settings";
 import { finishSampleJob } from "../finishSampleJob";
 import { createSampleCustomer } from "../sampleBuildings";
 import { createMeasuredBuildingJob, createMeasuredQuickJob } from "../sampleReportJobs";
+import { SAMPLE_SETTINGS } from "../sampleSettings";
 
-const SAMPLE_COMPANY = {
-  companyName: "Example Haustechnik",
-  companyAddress: "Werkstraße 1\n20095 Hamburg",
-  companyPhone: "+49 40 5550 100",
-  companyEmail: "office@example.com",
-};
 const SAMPLE_CONTACTS = [
   { name: "Petra Lange", role: "Property manager", email: "lange@example.com" },
   { name: "Jonas Brandt", role: "Caretaker", email: "brandt@example.com" },
@@ -17,7 +12,7 @@ const SAMPLE_CONTACTS = [
 
 function createSignableJob({ database }) {
   return database.write(async (connection) => {
-    await updateSettings(connection, SAMPLE_COMPANY);
+    await updateSettings(connection, SAMPLE_SETTINGS);
     return createMeasuredBuildingJob(connection, {
       customerId: await createSampleCustomer(connection, { contacts: SAMPLE_CONTACTS }),
       source: "simulated",

@@ -1,6 +1,4 @@
 import { finishAttempt, redoJobPoint, startAttempt } from "../../../src/database/attempts";
-import { createPlannedJob, createQuickJob } from "../../../src/database/jobCreation";
-import { listJobPoints } from "../../../src/database/jobPoints";
 import { skipJobPoints } from "../../../src/database/jobPointSkipping";
 import { saveNote } from "../../../src/database/notes";
 import { saveCompletedRecording } from "../../../src/database/recordings";
@@ -9,19 +7,14 @@ import { FAKE_THERMOMETER } from "../../fakeSensorDevices";
 import { getWaveformValue } from "../../fakeSensorWaveforms";
 import { finishSampleJob } from "../finishSampleJob";
 import { measureJobPoint } from "../measureJobPoint";
-import { createSampleBuilding } from "../sampleBuildings";
+import { createSamplePlannedJob, createSampleQuickJob } from "../sampleJobs";
+import { FLUE_GAS_POINT, GAS_TIGHTNESS_POINT } from "../samplePoints";
 
 function createWaveform(waveform, measurand) {
   return ({ offsetMs }) => getWaveformValue({ waveform, measurand, elapsedSec: offsetMs / 1000, hasRunStarted: true });
 }
 
 const getTapTemperature = createWaveform("warmingTap", "temperature");
-
-async function measureQuickJob(connection, point, measurement) {
-  const { jobId, jobPointId } = await createQuickJob(connection, point);
-  await measureJobPoint(connection, jobPointId, measurement);
-  return { jobId, jobPointId };
-}
 
 async function measurePartialRun(connection, jobPointId) {
   const attempt = await startAttempt(connection, jobPointId);
@@ -42,9 +35,7 @@ async function measurePartialRun(connection, jobPointId) {
 }
 
 async function createTapResults(connection) {
-  const buildingId = await createSampleBuilding(connection);
-  const jobId = await createPlannedJob(connection, { buildingId });
-  const jobPoints = await listJobPoints(connection, jobId);
+  const { jobId, jobPoints } = await createSamplePlannedJob(connection);
   const [partial, pass, skipped] = jobPoints.map(({ id }) => ({ jobId, jobPointId: id }));
 
   await measurePartialRun(connection, partial.jobPointId);
@@ -57,20 +48,7 @@ async function createTapResults(connection) {
 }
 
 async function createGasResults(connection) {
-  const parameters = { pipeSection: "Meter to boiler", pipeVolume: "under100" };
-  const tightnessPoint = {
-    templateId: "gas-tightness",
-    name: "Gas tightness test",
-    location: "Am Mühlbach 3",
-    parameters,
-  };
   const getPressurePa = createWaveform("leakingPipe", "pressure");
-  const flueGasPoint = {
-    templateId: "flue-gas-loss",
-    name: "Flue gas loss",
-    location: "Kirchweg 21",
-    parameters: { fuel: "mainsGas", ratedOutput: "upTo25" },
-  };
   const flueGasValues = {
     oxygen: createWaveform("sine", "oxygen"),
     flueTemperature: createWaveform("sine", "flue_temperature"),
@@ -78,12 +56,17 @@ async function createGasResults(connection) {
   };
 
   return {
-    fail: await measureQuickJob(connection, tightnessPoint, {
+    fail: await createSampleQuickJob(connection, {
+      ...GAS_TIGHTNESS_POINT,
       values: (position) => getPressurePa(position) / 100,
       source: "simulated",
     }),
-    manual: await measureQuickJob(connection, tightnessPoint, { values: 152.4 }),
-    multichannel: await measureQuickJob(connection, flueGasPoint, { values: flueGasValues, source: "simulated" }),
+    manual: await createSampleQuickJob(connection, { ...GAS_TIGHTNESS_POINT, values: 152.4 }),
+    multichannel: await createSampleQuickJob(connection, {
+      ...FLUE_GAS_POINT,
+      values: flueGasValues,
+      source: "simulated",
+    }),
   };
 }
 
@@ -98,11 +81,12 @@ export const resultDataSets = {
   /** Returns the parameters of the PointResult route for the only point of a finished job. */
   async finishedPointResult(context) {
     const routeParams = await context.database.write((connection) =>
-      measureQuickJob(
-        connection,
-        { templateId: "general-humidity", name: "Humidity", location: "Cellar" },
-        { values: 61.5 },
-      ),
+      createSampleQuickJob(connection, {
+        templateId: "general-humidity",
+        name: "Humidity",
+        location: "Cellar",
+        values: 61.5,
+      }),
     );
     await finishSampleJob(context, routeParams.jobId);
     return routeParams;

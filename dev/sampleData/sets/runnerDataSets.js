@@ -1,8 +1,7 @@
-import { createPlannedJob, createQuickJob } from "../../../src/database/jobCreation";
-import { listJobPoints } from "../../../src/database/jobPoints";
+import { createQuickJob } from "../../../src/database/jobCreation";
 import { getTemplate } from "../../../src/procedures/templates";
 import { measureJobPoint } from "../measureJobPoint";
-import { createSampleBuilding } from "../sampleBuildings";
+import { createSamplePlannedJob } from "../sampleJobs";
 
 const MEASURED_POINT_COUNT = 7;
 
@@ -20,9 +19,7 @@ export const runnerDataSets = {
   plannedPoint({ database }) {
     return database.write(async (connection) => {
       const points = [{ name: "Hot tap", templateId: "hot-tap", notes: "Use the basin tap, not the shower mixer." }];
-      const buildingId = await createSampleBuilding(connection, { floorCount: 3, unitCount: 3, points });
-      const jobId = await createPlannedJob(connection, { buildingId });
-      const jobPoints = await listJobPoints(connection, jobId);
+      const { jobId, jobPoints } = await createSamplePlannedJob(connection, { floorCount: 3, unitCount: 3, points });
       for (const { id } of jobPoints.slice(0, MEASURED_POINT_COUNT)) {
         await measureJobPoint(connection, id, { values: 58 });
       }

@@ -1,10 +1,7 @@
 import { finishSampleJob } from "../../../dev/sampleData/finishSampleJob";
 import { measureJobPoint } from "../../../dev/sampleData/measureJobPoint";
-import {
-  createMeasuredBuildingJob,
-  createMeasuredQuickJob,
-  createTapValues,
-} from "../../../dev/sampleData/sampleReportJobs";
+import { createTapValues } from "../../../dev/sampleData/sampleJobs";
+import { createMeasuredBuildingJob, createMeasuredQuickJob } from "../../../dev/sampleData/sampleReportJobs";
 import { createTestEnvironment } from "../../../test/support/createTestEnvironment";
 import { capturePrintedText } from "../../../test/support/reportText";
 import { redoJobPoint } from "../../database/attempts";
