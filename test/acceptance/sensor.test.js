@@ -33,8 +33,11 @@ describe("acceptance 4: a sensor is advertising", () => {
     await advanceTime(1000);
   });
 
-  test("the scan lists it with its signal level and battery level", () => {
-    expect(screen.getByRole("button", { name: /^SimMeter.*Signal 4 of 4, Battery 82 %$/ })).toBeOnTheScreen();
+  test.each([
+    ["signal level", /^SimMeter.*Signal 4 of 4, Battery/],
+    ["battery level", /^SimMeter.*, Battery 82 %$/],
+  ])("the scan lists it with its %s", (_, expectedName) => {
+    expect(screen.getByRole("button", { name: expectedName })).toBeOnTheScreen();
   });
 
   test("its live value updates after connecting", async () => {

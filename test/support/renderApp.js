@@ -68,3 +68,11 @@ export async function enterText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await waitUntilSettled();
 }
+
+/** Presses a button twice before anything that the first press started has completed. */
+export async function pressButtonTwice(name) {
+  const button = screen.getByRole("button", { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await waitUntilSettled();
+}

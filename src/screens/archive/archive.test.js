@@ -5,7 +5,14 @@ import { createSampleCustomer } from "../../../dev/sampleData/sampleBuildings";
 import { createMeasuredBuildingJob } from "../../../dev/sampleData/sampleReportJobs";
 import { listSharedEntryNames, openArchive, waitForExportEnd } from "../../../test/support/archiveScreen";
 import { createTestEnvironment } from "../../../test/support/createTestEnvironment";
-import { enterText, openScreen, pressButton, pressControl, restartApp } from "../../../test/support/renderApp";
+import {
+  enterText,
+  openScreen,
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+  restartApp,
+} from "../../../test/support/renderApp";
 import { listExportRuns } from "../../../test/support/runExport";
 
 const JOB_TITLES = ["Lindenallee 14", "Boiler", "Cellar"];
@@ -120,10 +127,8 @@ describe("the export", () => {
   test("runs once after a double tap", async () => {
     await openArchive(environment);
     await pressControl("checkbox", /Cellar/);
-    const exportButton = screen.getByRole("button", { name: "Export selected" });
 
-    fireEvent.press(exportButton);
-    fireEvent.press(exportButton);
+    await pressButtonTwice("Export selected");
     await waitForExportEnd();
 
     expect(await listExportRuns(environment)).toMatchObject([{ total: 1, status: "done" }]);

@@ -9,6 +9,7 @@ import {
   renderApp,
   waitUntilSettled,
 } from "../../../test/support/renderApp";
+import { simulateWriteFailure } from "../../../test/support/simulateWriteFailure";
 import { listTreeNames } from "../../../test/support/structureScreen";
 
 let environment;
@@ -103,8 +104,7 @@ describe("accessibility action Move up", () => {
   });
 
   test("restores the stored order when saving fails", async () => {
-    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
-    environment.simulatedDevice.setState({ isWritingFailing: true });
+    simulateWriteFailure(environment);
 
     moveUp("2nd floor");
     await waitUntilSettled();

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { finishSampleJob } from "../../../dev/sampleData/finishSampleJob";
 import { measureJobPoint } from "../../../dev/sampleData/measureJobPoint";
 import { createSampleBuilding, createSampleCustomer } from "../../../dev/sampleData/sampleBuildings";
@@ -7,10 +7,11 @@ import {
   advanceTime,
   enterText,
   pressButton,
+  pressButtonTwice,
   pressControl,
   renderApp,
-  waitUntilSettled,
 } from "../../../test/support/renderApp";
+import { simulateWriteFailure } from "../../../test/support/simulateWriteFailure";
 import { listCustomers } from "../../database/customers";
 import { createQuickJob } from "../../database/jobCreation";
 import { attachCustomer } from "../../database/jobs";
@@ -63,19 +64,15 @@ describe("editor", () => {
 
   test("creates one customer on a double tap", async () => {
     await enterText("Name", " Anke ");
-    const saveButton = screen.getByRole("button", { name: "Save" });
 
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-    await waitUntilSettled();
+    await pressButtonTwice("Save");
 
     expect(await listStoredNames()).toEqual(["Anke", "MÜLLER", "Wohnbau Nord"]);
   });
 
   test("keeps the input when saving fails", async () => {
-    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
     await enterText("Name", "Anke");
-    environment.simulatedDevice.setState({ isWritingFailing: true });
+    simulateWriteFailure(environment);
 
     await pressButton("Save");
 

@@ -6,6 +6,7 @@ import {
   enterText,
   openScreen,
   pressButton,
+  pressButtonTwice,
   pressControl,
   renderApp,
   waitUntilSettled,
@@ -49,11 +50,8 @@ describe("quick measurement", () => {
 
   test("creates one job on a double tap", async () => {
     await openQuickMeasurement();
-    const startButton = screen.getByRole("button", { name: "Start measuring" });
 
-    fireEvent.press(startButton);
-    fireEvent.press(startButton);
-    await waitUntilSettled();
+    await pressButtonTwice("Start measuring");
 
     expect(await listAllJobs()).toHaveLength(1);
   });

@@ -6,9 +6,10 @@ import {
   enterText,
   openScreen,
   pressButton,
+  pressButtonTwice,
   renderApp,
-  waitUntilSettled,
 } from "../../../test/support/renderApp";
+import { simulateWriteFailure } from "../../../test/support/simulateWriteFailure";
 import { createQuickJob } from "../../database/jobCreation";
 import { savePhoto } from "../../recording/savePhoto";
 
@@ -30,11 +31,6 @@ async function openPoint({ photoCount = 0, ...conditions } = {}) {
   return environment;
 }
 
-function failWrites({ simulatedDevice }) {
-  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
-  simulatedDevice.setState({ isWritingFailing: true });
-}
-
 describe("the camera", () => {
   async function openCamera(options) {
     const environment = await openPoint(options);
@@ -54,11 +50,8 @@ describe("the camera", () => {
 
   test("takes one photo for a double tap", async () => {
     await openCamera();
-    const shutter = screen.getByRole("button", { name: "Take photo" });
 
-    fireEvent.press(shutter);
-    fireEvent.press(shutter);
-    await waitUntilSettled();
+    await pressButtonTwice("Take photo");
 
     expect(screen.getByText("1 of 10 photos")).toBeOnTheScreen();
   });
@@ -93,7 +86,7 @@ describe("the camera", () => {
   });
 
   test("says that a photo could not be saved", async () => {
-    failWrites(await openCamera());
+    simulateWriteFailure(await openCamera());
 
     await pressButton("Take photo");
 
@@ -207,7 +200,7 @@ describe("the note", () => {
   });
 
   test("stays in its editor if the write fails", async () => {
-    failWrites(await typeNote("Aerator cleaned."));
+    simulateWriteFailure(await typeNote("Aerator cleaned."));
 
     await pressButton("Save");
 

@@ -3,6 +3,7 @@ import { notificationAsync } from "expo-haptics";
 import { resultDataSets } from "../../../dev/sampleData/sets/resultDataSets";
 import { createTestEnvironment } from "../../../test/support/createTestEnvironment";
 import { openScreen, pressButton, renderApp } from "../../../test/support/renderApp";
+import { simulateWriteFailure } from "../../../test/support/simulateWriteFailure";
 import { getJobPoint } from "../../database/jobPoints";
 
 jest.mock("expo-haptics", () => ({ ...jest.requireActual("expo-haptics"), notificationAsync: jest.fn() }));
@@ -128,9 +129,8 @@ describe("the actions", () => {
   });
 
   test("Redo keeps the result on screen if the write fails", async () => {
-    const { simulatedDevice } = await openResult("pass");
-    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
-    simulatedDevice.setState({ isWritingFailing: true });
+    const environment = await openResult("pass");
+    simulateWriteFailure(environment);
 
     await pressButton("Redo");
     await pressButton("Measure again");

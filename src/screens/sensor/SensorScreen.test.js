@@ -13,7 +13,8 @@ import {
 import { AppText } from "../../components/AppText";
 import { SensorError } from "../../domain/SensorError";
 
-let environment, fakeSensor;
+let environment;
+let fakeSensor;
 
 beforeEach(async () => {
   environment = await createTestEnvironment();

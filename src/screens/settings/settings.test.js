@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { createTestEnvironment } from "../../../test/support/createTestEnvironment";
 import { enterText, openScreen, pressButton, pressControl, renderApp } from "../../../test/support/renderApp";
+import { simulateWriteFailure } from "../../../test/support/simulateWriteFailure";
 import { getSettings } from "../../database/settings";
 
 let environment;
@@ -71,8 +72,7 @@ describe("letterhead", () => {
   });
 
   test("reports a failed save without losing the input", async () => {
-    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
-    environment.simulatedDevice.setState({ isWritingFailing: true });
+    simulateWriteFailure(environment);
 
     await pressButton("Save");
 

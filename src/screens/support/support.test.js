@@ -1,6 +1,13 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { createTestEnvironment, GERMAN_LOCALE } from "../../../test/support/createTestEnvironment";
-import { enterText, openScreen, pressButton, pressControl, renderApp } from "../../../test/support/renderApp";
+import {
+  enterText,
+  openScreen,
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+  renderApp,
+} from "../../../test/support/renderApp";
 
 async function openSupport() {
   await renderApp(await createTestEnvironment());
@@ -37,10 +44,8 @@ test("a search result opens with only the matching problem expanded", async () =
 test("a double tap opens an article once", async () => {
   await openSupport();
   await enterText("Search help", "icloud");
-  const articleRow = screen.getByRole("button", { name: /Privacy/ });
 
-  fireEvent.press(articleRow);
-  fireEvent.press(articleRow);
+  await pressButtonTwice(/Privacy/);
   await pressButton("Back");
 
   expect(screen.getByText("1 article")).toBeOnTheScreen();

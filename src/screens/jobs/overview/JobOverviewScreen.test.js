@@ -13,6 +13,7 @@ import {
 } from "../../../../test/support/renderApp";
 import { pressButtons } from "../../../../test/support/runnerScreen";
 import { signAndFinish } from "../../../../test/support/signJob";
+import { simulateWriteFailure } from "../../../../test/support/simulateWriteFailure";
 import { attachCustomer, getJob } from "../../../database/jobs";
 
 let fixtures;
@@ -48,16 +49,14 @@ describe("an open job", () => {
   });
 
   test("keeps a typed skip reason when the write fails", async () => {
-    const warnSpy = jest.spyOn(console, "warn").mockImplementation(() => {});
     await openDraft();
     await pressButtons("Flat 1, 4 open", "Skip…", "Other reason");
     await enterText("Reason", "Dog in the hall");
 
-    fixtures.simulatedDevice.setState({ isWritingFailing: true });
+    simulateWriteFailure(fixtures);
     await pressButton("Skip");
 
     expect(screen.getByLabelText("Reason")).toHaveDisplayValue("Dog in the hall");
-    warnSpy.mockRestore();
   });
 
   test("takes a skipped unit up again", async () => {

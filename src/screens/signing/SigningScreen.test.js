@@ -1,6 +1,4 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { finishSampleJob } from "../../../dev/sampleData/finishSampleJob";
-import { createSampleCustomer } from "../../../dev/sampleData/sampleBuildings";
 import { createMeasuredQuickJob } from "../../../dev/sampleData/sampleReportJobs";
 import { createTestEnvironment } from "../../../test/support/createTestEnvironment";
 import {
@@ -8,14 +6,13 @@ import {
   enterText,
   openScreen,
   pressButton,
+  pressButtonTwice,
   renderApp,
   restartApp,
-  waitUntilSettled,
 } from "../../../test/support/renderApp";
 import { capturePrintedHtml } from "../../../test/support/reportText";
 import { drawSignature, signAndFinish, signAsCustomer } from "../../../test/support/signJob";
 import { redoJobPoint } from "../../database/attempts";
-import { attachCustomer } from "../../database/jobs";
 import { saveNote } from "../../database/notes";
 import { loadSignatures } from "../../reports/signatureFiles";
 
@@ -25,9 +22,9 @@ let environment;
 let jobId;
 let jobPointId;
 
-async function renderScreen(routeName) {
+async function openSigning() {
   await renderApp(environment);
-  await openScreen(routeName, { jobId });
+  await openScreen("Signing", { jobId });
 }
 
 beforeEach(async () => {
@@ -36,7 +33,7 @@ beforeEach(async () => {
 });
 
 describe("the signing screen", () => {
-  beforeEach(() => renderScreen("Signing"));
+  beforeEach(openSigning);
 
   test("a name without strokes is no signature", async () => {
     await enterText("Printed name: Customer", "Petra Lange");
@@ -126,9 +123,7 @@ describe("the signing screen", () => {
     await signAsCustomer();
 
     const htmlParts = await capturePrintedHtml(environment, async () => {
-      const finishButton = screen.getByRole("button", { name: "Finish job" });
-      fireEvent.press(finishButton);
-      fireEvent.press(finishButton);
+      await pressButtonTwice("Finish job");
       await screen.findByTestId("pdf-view");
     });
 
@@ -148,7 +143,7 @@ describe("a print that times out", () => {
   beforeEach(async () => {
     warningSpy = jest.spyOn(console, "warn").mockImplementation(() => {});
     jest.spyOn(environment.services.printService, "printToFile").mockReturnValueOnce(new Promise(() => {}));
-    await renderScreen("Signing");
+    await openSigning();
     await signAsCustomer();
     await pressButton("Finish job");
     await advanceTime(100_000);
@@ -178,96 +173,8 @@ describe("a print that times out", () => {
 test("a job with an open point offers no canvas", async () => {
   await environment.database.write((connection) => redoJobPoint(connection, jobPointId));
 
-  await renderScreen("Signing");
+  await openSigning();
 
   expect(screen.getByText("Not ready to sign")).toBeOnTheScreen();
   expect(screen.queryByText("Sign here")).toBeNull();
-});
-
-describe("the report preview", () => {
-  let pdfPath;
-
-  const getJobPdfUris = () => {
-    const { listFiles, getUri } = environment.services.fileStorage;
-    return listFiles("jobs")
-      .filter((path) => path.endsWith(".pdf"))
-      .map(getUri);
-  };
-  const attachContacts = (contacts) =>
-    environment.database.write(async (connection) =>
-      attachCustomer(connection, jobId, await createSampleCustomer(connection, { contacts })),
-    );
-
-  beforeEach(async () => {
-    pdfPath = await finishSampleJob(environment, jobId);
-  });
-
-  test("E-mail opens a filled-in message", async () => {
-    await attachContacts([{ name: "Caretaker" }, { name: "Petra Lange", email: "lange@example.com" }]);
-    await renderScreen("ReportPreview");
-
-    await pressButton("E-mail");
-
-    expect(environment.services.mailService.composeMail).toHaveBeenCalledWith({
-      recipients: ["lange@example.com"],
-      subject: expect.stringMatching(/^Measurement report 20270112-\w{6}: Hot tap, Kirchweg 21$/),
-      body: expect.stringContaining("12 January 2027"),
-      attachmentPath: expect.stringMatching(/\/Hot tap Kirchweg 21 20270112-\w{6}\.pdf$/),
-    });
-  });
-
-  test("E-mail goes to the contact that is chosen among several", async () => {
-    await attachContacts([
-      { name: "Petra Lange", email: "lange@example.com" },
-      { name: "Jonas Brandt", email: "brandt@example.com" },
-    ]);
-    await renderScreen("ReportPreview");
-
-    await pressButton("E-mail");
-    await pressButton(/Jonas Brandt/);
-
-    expect(environment.services.mailService.composeMail).toHaveBeenCalledWith(
-      expect.objectContaining({ recipients: ["brandt@example.com"] }),
-    );
-  });
-
-  test.each([
-    ["Share", "Sharing is not available on this device. The report stays in the archive."],
-    ["E-mail", "No mail app is set up on this device. Use Share instead. The report stays in the archive."],
-  ])("%s says when it is unavailable", async (buttonName, expectedMessage) => {
-    environment.simulatedDevice.setState({ isSharingAvailable: false });
-    await renderScreen("ReportPreview");
-
-    await pressButton(buttonName);
-
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-  });
-
-  test("shows the new file after Regenerate", async () => {
-    await renderScreen("ReportPreview");
-
-    await pressButton("Regenerate");
-
-    expect(screen.getByTestId("pdf-view").props.uri).not.toContain(pdfPath);
-    expect(getJobPdfUris()).toEqual([screen.getByTestId("pdf-view").props.uri]);
-  });
-
-  test("regenerates a missing PDF", async () => {
-    await environment.services.fileStorage.remove(pdfPath);
-
-    await renderScreen("ReportPreview");
-
-    const { props } = await screen.findByTestId("pdf-view");
-    expect(getJobPdfUris()).toEqual([props.uri]);
-  });
-
-  test("offers to write an unreadable PDF again", async () => {
-    await renderScreen("ReportPreview");
-    fireEvent(await screen.findByTestId("pdf-view"), "error");
-    await waitUntilSettled();
-
-    await pressButton("Write it again");
-
-    expect(await screen.findByTestId("pdf-view")).toBeOnTheScreen();
-  });
 });

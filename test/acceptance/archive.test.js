@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { createFinishedQuickJobs } from "../../dev/sampleData/sampleArchive";
 import { advanceUntilText, listSharedEntryNames, openArchive, waitForExportEnd } from "../support/archiveScreen";
 import { createTestEnvironment } from "../support/createTestEnvironment";
-import { enterText, pressButton, pressControl, renderApp } from "../support/renderApp";
+import { pressButton } from "../support/renderApp";
 import { listExportRuns } from "../support/runExport";
 
 describe("acceptance 11: exporting 50 finished jobs", () => {
@@ -38,26 +38,5 @@ describe("acceptance 11: exporting 50 finished jobs", () => {
 
     const extensions = (await listSharedEntryNames(environment)).map((name) => name.split(".").at(-1));
     expect(extensions).toEqual([...Array(50).fill("pdf"), "csv"]);
-  });
-});
-
-describe("acceptance 12: searching the support centre offline", () => {
-  beforeEach(async () => {
-    jest.spyOn(globalThis, "fetch").mockRejectedValue(new TypeError("Network request failed"));
-    await renderApp(await createTestEnvironment());
-    await pressControl("tab", "Support");
-    await enterText("Search help", "pairing");
-  });
-
-  test("the matching article is listed with an excerpt", () => {
-    expect(screen.getByRole("button", { name: /Pairing a module/ })).toHaveTextContent(
-      /Pairing happens inside Gaugebook/,
-    );
-  });
-
-  test("the matching article opens", async () => {
-    await pressButton(/Pairing a module/);
-
-    expect(screen.getByText("Switch the module on and hold it close to the phone.")).toBeOnTheScreen();
   });
 });
