@@ -6,16 +6,17 @@ import { startPreview } from "./support/startPreview.js";
 const preview = await startPreview();
 after(() => preview.close());
 
-async function downloadReport(app, jobId) {
+async function downloadReportBytes(app, jobId) {
   await app.openScreen("ReportPreview", { jobId });
-  return fs.readFileSync(await app.downloadFile("Share"));
+  const { path } = await app.downloadFile("Share");
+  return fs.readFileSync(path);
 }
 
 test("a backup restores a signed PDF in an empty app", async () => {
   const oldApp = await preview.openApp();
   const { jobId } = await oldApp.loadSampleData("overdueBackup");
   await oldApp.pressButton("Time for a backup");
-  const backupPath = await oldApp.downloadFile("Back up now");
+  const { path: backupPath } = await oldApp.downloadFile("Back up now");
 
   const newApp = await preview.openApp();
   await newApp.pressButton("Settings");
@@ -24,6 +25,6 @@ test("a backup restores a signed PDF in an empty app", async () => {
   await newApp.pressButton("Import");
   await newApp.waitForText("Import finished.");
 
-  assert.deepEqual(await downloadReport(newApp, jobId), await downloadReport(oldApp, jobId));
+  assert.deepEqual(await downloadReportBytes(newApp, jobId), await downloadReportBytes(oldApp, jobId));
   assert.deepEqual([...oldApp.consoleErrors, ...newApp.consoleErrors], []);
 });

@@ -4,21 +4,20 @@ import { after, before, test } from "node:test";
 import { parseCsv, readZip } from "../test/support/readZip.js";
 import { startPreview } from "./support/startPreview.js";
 
-let preview;
+const preview = await startPreview();
+after(() => preview.close());
+
 let entries;
 
 // Unlike Jest, the preview runs the builds of jszip, readable-stream and papaparse that a phone gets.
 before(async () => {
-  preview = await startPreview();
   const app = await preview.openApp({ locale: "de-DE" });
   await app.loadSampleData("finishedQuickJobs", { jobCount: 2, name: 'Łukasz "Ş"; 2. OG 🔥', values: -5.5 });
   await app.pressControl("tab", "Archiv");
   await app.pressButton("Alle auswählen");
-  const [download] = await Promise.all([app.page.waitForEvent("download"), app.pressButton("Auswahl exportieren")]);
-  entries = await readZip(await readFile(await download.path()));
+  const { path } = await app.downloadFile("Auswahl exportieren");
+  entries = await readZip(await readFile(path));
 });
-
-after(() => preview.close());
 
 test("the shared ZIP holds a PDF for each job", () => {
   const fileHeaders = entries.slice(0, -1).map(({ content }) => content.toString("latin1", 0, 5));

@@ -70,10 +70,9 @@ describe("a photo from the library", () => {
     const app = await preview.openApp();
     const { pass } = await app.loadSampleData("pointResults");
     await app.openScreen("Camera", pass);
-    const images = await collectWrittenFiles(app, 2, async () => {
-      const [fileChooser] = await Promise.all([app.page.waitForEvent("filechooser"), app.pressButton("Library")]);
-      await fileChooser.setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
-    });
+    const images = await collectWrittenFiles(app, 2, () =>
+      app.pickFile("Library", { name: "photo.jpg", mimeType: "image/jpeg", buffer }),
+    );
     await app.close();
     return images;
   }

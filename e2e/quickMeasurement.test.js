@@ -3,6 +3,9 @@ import { after, before, describe, test } from "node:test";
 import { downloadReport, signAndFinish } from "./support/signJob.js";
 import { startPreview } from "./support/startPreview.js";
 
+const preview = await startPreview();
+after(() => preview.close());
+
 async function connectSensor(app) {
   await app.controlSensor("setValue", "temperature", 58.4);
   await app.pressButton("No sensor");
@@ -23,12 +26,10 @@ async function logTemperature(app) {
 }
 
 describe("a quick measurement from the empty Home to a downloaded PDF", () => {
-  let preview;
   let app;
   let report;
 
   before(async () => {
-    preview = await startPreview();
     app = await preview.openApp({ viewport: { width: 390, height: 844 } });
     await app.waitForText("No customers yet");
     await connectSensor(app);
@@ -36,8 +37,6 @@ describe("a quick measurement from the empty Home to a downloaded PDF", () => {
     await signAndFinish(app);
     report = await downloadReport(app);
   });
-
-  after(() => preview.close());
 
   test("the file has a readable name", () => {
     assert.match(report.fileName, /^Temperature Kirchweg 21 \d{8}-[0-9A-F]{6}\.pdf$/);

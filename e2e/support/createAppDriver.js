@@ -34,15 +34,16 @@ export function createAppDriver(page, locale) {
     await ((await exactMatches.count()) > 0 ? exactMatches.first() : getControl(role, name)).click();
   }
 
-  /** Presses a button that opens the share sheet, and returns the path of the downloaded file. */
+  /** Presses a button that opens the share sheet, and returns the `{ fileName, path }` of the resulting download. */
   async function downloadFile(buttonName) {
     const [download] = await Promise.all([page.waitForEvent("download"), pressControl("button", buttonName)]);
-    return download.path();
+    return { fileName: download.suggestedFilename(), path: await download.path() };
   }
 
-  async function pickFile(buttonName, filePath) {
+  /** `file` is a path or `{ name, mimeType, buffer }`. */
+  async function pickFile(buttonName, file) {
     const [fileChooser] = await Promise.all([page.waitForEvent("filechooser"), pressControl("button", buttonName)]);
-    await fileChooser.setFiles(filePath);
+    await fileChooser.setFiles(file);
   }
 
   return {

@@ -1,11 +1,12 @@
 import { execFileSync } from "node:child_process";
 import fs from "node:fs";
+import { centerElement } from "./centerElement.js";
 
 const SIGNATURE_POINTS = JSON.parse(
   fs.readFileSync(new URL("../../dev/sampleData/signaturePoints.json", import.meta.url)),
 );
 const SIGNATURE_WIDTH = 600;
-const REPORT_TIMEOUT = { timeout: 120_000 };
+const REPORT_TIMEOUT_MS = 120_000;
 
 function getRoleLabel(app, key, role) {
   return app.t(`signing:${key}`, { role: app.t(`report:role.${role}`) });
@@ -13,7 +14,7 @@ function getRoleLabel(app, key, role) {
 
 export async function drawSignature(app, role) {
   const canvas = app.getControl("img", getRoleLabel(app, "canvas.empty", role));
-  await canvas.evaluate((element) => element.scrollIntoView({ block: "center" }));
+  await centerElement(canvas);
   const { x, y, width } = await canvas.boundingBox();
   const scale = width / SIGNATURE_WIDTH;
   const positions = SIGNATURE_POINTS.map(([pointX, pointY]) => [x + pointX * scale, y + pointY * scale]);
@@ -32,8 +33,8 @@ export async function signAs(app, role, signerName) {
 
 /** Waits until the report preview has drawn the first page. */
 export async function waitForReport(app) {
-  await app.getControl("button", app.t("signing:preview.share")).waitFor(REPORT_TIMEOUT);
-  await app.page.locator("canvas:visible").first().waitFor(REPORT_TIMEOUT);
+  await app.getControl("button", app.t("signing:preview.share")).waitFor({ timeout: REPORT_TIMEOUT_MS });
+  await app.page.locator("canvas:visible").first().waitFor({ timeout: REPORT_TIMEOUT_MS });
 }
 
 export async function signAndFinish(app) {
@@ -44,11 +45,8 @@ export async function signAndFinish(app) {
 
 /** Presses Share, which the preview turns into a download, and returns `{ fileName, bytes, pages }`. */
 export async function downloadReport(app) {
-  const [download] = await Promise.all([
-    app.page.waitForEvent("download"),
-    app.pressButton(app.t("signing:preview.share")),
-  ]);
-  const bytes = fs.readFileSync(await download.path());
+  const { fileName, path } = await app.downloadFile(app.t("signing:preview.share"));
+  const bytes = fs.readFileSync(path);
   const pages = JSON.parse(execFileSync(process.execPath, ["test/support/readPdfCommand.mjs"], { input: bytes }));
-  return { fileName: download.suggestedFilename(), bytes, pages };
+  return { fileName, bytes, pages };
 }

@@ -1,3 +1,5 @@
+import { centerElement } from "../../support/centerElement.js";
+
 export async function showFirstCustomer(app, captureState) {
   const { t } = app;
   await app.openTab("Customers");
@@ -43,7 +45,7 @@ export async function showCustomerList(app, captureState) {
   await app.pressButton(t("customers:edit"));
   await app.enterText(t("customers:contact.email"), "lange(at)example.com");
   await app.pressButton(t("common:actions.save"));
-  await app.getText(t("common:validation.email")).evaluate((element) => element.scrollIntoView({ block: "center" }));
+  await centerElement(app.getText(t("common:validation.email")));
   await captureState("customers-editor-contacts");
 }
 

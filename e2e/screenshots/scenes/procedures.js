@@ -1,6 +1,4 @@
-function centerElement(locator) {
-  return locator.evaluate((element) => element.scrollIntoView({ block: "center" }));
-}
+import { centerElement } from "../../support/centerElement.js";
 
 async function openPicker(app) {
   await app.pressButton(`${app.t("procedures:fields.procedure")}:`);

@@ -41,7 +41,7 @@ export async function showBackupAndImport(app, captureState) {
   await captureState("backup-reminder");
 
   await app.pressButton(app.t("backup:reminder.text"));
-  const backupPath = await app.downloadFile(app.t("backup:backUp.title"));
+  const { path: backupPath } = await app.downloadFile(app.t("backup:backUp.title"));
   await app.pickFile(app.t("backup:import.title"), backupPath);
   await app.waitForText(app.t("backup:preview.upToDateTitle"));
   await captureState("backup-import-nothing-new");
