@@ -14,7 +14,7 @@ function findExecutable() {
 }
 
 function getLaunchOptions() {
-  return { executablePath: findExecutable(), args: ["--disable-gpu", "--disable-quic"] };
+  return { executablePath: findExecutable(), args: ["--disable-gpu", "--disable-quic", "--font-render-hinting=none"] };
 }
 
 function launchChromium() {
