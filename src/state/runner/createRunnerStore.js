@@ -29,6 +29,7 @@ import { createStepActions } from "./stepActions";
  * @property {string} recorderStatus
  * @property {number | null} manualElapsedMs Whole seconds of a manual timed run; null without one.
  * @property {string} manualText
+ * @property {string | null} typeAheadText Input for the next value while the submitted one is written; otherwise null.
  * @property {string | null} manualError See getManualValueError.
  * @property {number | null} selectedReadingIndex
  */
@@ -65,6 +66,7 @@ export function createRunnerStore({ services, database, sensorStore, initialStat
     ...initialState,
     ...CLEARED_INPUT_STATE,
     chosenInputMode: null,
+    typeAheadText: null,
     isLowStorageAccepted: false,
   }));
   const { getState, setState } = store;

@@ -11,6 +11,11 @@ export function createInputActions({ database, getState, setState }) {
 
     /** Also fixes the input mode, so that a sensor that connects meanwhile does not close the keypad. */
     pressKey(key, decimalSeparator) {
+      const { typeAheadText } = getState();
+      if (typeAheadText !== null) {
+        setState({ typeAheadText: applyKey(typeAheadText, key, decimalSeparator) });
+        return;
+      }
       const manualText = applyKey(getState().manualText, key, decimalSeparator);
       setState({ manualText, manualError: null, chosenInputMode: "manual" });
     },

@@ -8,6 +8,10 @@ function hasValue(reading) {
   return reading.value !== null;
 }
 
+function isAwaitingNewValue(state) {
+  return state.manualText === "" && state.step.channels.length > 0 && getActiveReading(state) !== null;
+}
+
 /** Replaces the step's recordings with the values of `readings`, so that a corrected value replaces its sample. */
 async function writeRecordings(connection, { attemptId, step, startedAt, readings, isFinal }) {
   const plannedDurationMs = step.durationSec && step.durationSec * 1000;
@@ -67,8 +71,17 @@ export function createManualActions(runner) {
   /** A start reading also starts the countdown, and the last missing reading completes the step. */
   async function submitManualValue(locale) {
     const value = validateText(locale);
-    if (value !== null) {
+    if (value === null) {
+      return;
+    }
+    setState({ typeAheadText: "" });
+    try {
       await saveActiveValue(value);
+      if (isAwaitingNewValue(getState())) {
+        setState({ manualText: getState().typeAheadText });
+      }
+    } finally {
+      setState({ typeAheadText: null });
     }
   }
 
