@@ -1,3 +1,4 @@
+import "./coveredScreens.css";
 import { randomUUID } from "expo-crypto";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { captureRef } from "react-native-view-shot";
