@@ -14,7 +14,7 @@ export function ResultActions({ jobPoint, hasPendingPoint }) {
   const navigation = useNavigation();
   const { database } = useAppContext();
   const { confirmAction } = useDialogs();
-  const { continueJob } = useJobNavigation();
+  const continueAction = useAction(useJobNavigation().continueJob);
 
   // A result cannot be reinstated, and Redo is next to the button that is pressed after every point.
   function confirmRedo() {
@@ -53,7 +53,8 @@ export function ResultActions({ jobPoint, hasPendingPoint }) {
         trailingIcon="arrow-forward"
         className="grow-[6] px-3"
         label={t(hasPendingPoint ? "pointResult:actions.nextPoint" : "pointResult:actions.signOff")}
-        onPress={() => continueJob(jobId, jobPointId)}
+        isBusy={continueAction.isRunning}
+        onPress={() => continueAction.run(jobId, jobPointId)}
       />
     </View>
   );
