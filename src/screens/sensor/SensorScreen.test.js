@@ -10,7 +10,7 @@ import {
   renderApp,
   restartApp,
 } from "../../../test/support/renderApp";
-import { AppText } from "../../components/AppText";
+import { trackRenderedTexts } from "../../../test/support/trackRenderedTexts";
 import { SensorError } from "../../domain/SensorError";
 
 let environment;
@@ -220,14 +220,12 @@ describe("a connected device", () => {
   });
 
   test("re-renders only the live values for a new reading", async () => {
-    const listTextProps = () => screen.UNSAFE_getAllByType(AppText).map((text) => text.props);
     await advanceTime(15_000);
-    const previousProps = new Set(listTextProps());
+    const listRenderedTexts = trackRenderedTexts();
 
     fakeSensor.setValue("temperature", 30);
     await advanceTime(1000);
 
-    const renderedTexts = listTextProps().filter((props) => !previousProps.has(props));
-    expect(renderedTexts.map((props) => props.children)).toEqual(["Probe 1", "30.0", "°C", "Probe 2", "15.0", "°C"]);
+    expect(listRenderedTexts()).toEqual(["Probe 1", "30.0", "°C", "Probe 2", "15.0", "°C"]);
   });
 });
