@@ -1,5 +1,6 @@
 import { compareNames } from "../domain/text";
-import { syncOpenJobs } from "./jobSync";
+import { purgeArchivedRecords } from "./archivedRecords";
+import { syncJobCustomers } from "./jobSync";
 import { saveRecord } from "./saveRecord";
 import { getStructure } from "./structure";
 
@@ -30,9 +31,13 @@ export async function getBuildingWithStructure(connection, buildingId) {
   return { building: await getBuilding(connection, buildingId), structure: await getStructure(connection, buildingId) };
 }
 
-/** Creates a building, or updates the one with `id`. Returns the id. */
+/** Creates a building, or updates the one with `id`, and returns the id. A new `customerId` moves its open jobs too. */
 export async function saveBuilding(connection, { id, customerId, name, address, notes }) {
+  const previousBuilding = id ? await getBuilding(connection, id) : null;
   const buildingId = await saveRecord(connection, "buildings", { id, customerId, name, address, notes });
-  await syncOpenJobs(connection, buildingId);
+  if (previousBuilding && previousBuilding.customerId !== customerId) {
+    await syncJobCustomers(connection, buildingId);
+    await purgeArchivedRecords(connection);
+  }
   return buildingId;
 }

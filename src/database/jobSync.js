@@ -52,14 +52,20 @@ async function syncJobContent(connection, job, pointCopies, deletedPointIds = ne
       removedIds.push(jobPoint.id);
     }
   }
-  if (updates.length === 0 && removedIds.length === 0 && job.customerId === job.buildingCustomerId) {
+  if (updates.length === 0 && removedIds.length === 0) {
     return;
   }
   await beginJobEdit(connection, job.id);
-  await connection.updateRow("jobs", job.id, { customerId: job.buildingCustomerId });
   await updatePointCopies(connection, updates);
   await connection.run("DELETE FROM job_points WHERE id IN (SELECT value FROM json_each(?))", [removedIds]);
   await refreshJobStatus(connection, job.id);
+}
+
+async function syncJobCustomer(connection, job) {
+  if (job.customerId !== job.buildingCustomerId) {
+    await beginJobEdit(connection, job.id);
+    await connection.updateRow("jobs", job.id, { customerId: job.buildingCustomerId });
+  }
 }
 
 async function listIdsInSiblingOrder(connection, tableName, buildingId) {
@@ -89,7 +95,7 @@ export async function refreshJobPointOrder(connection, jobId) {
 
 function listUnsignedJobs(connection, buildingId) {
   return connection.getAll(
-    `SELECT jobs.id, jobs.customer_id, buildings.customer_id AS building_customer_id
+    `SELECT jobs.id, jobs.revision, jobs.customer_id, buildings.customer_id AS building_customer_id
      FROM jobs JOIN buildings ON buildings.id = building_id
      WHERE building_id = ? AND status IN ('draft', 'in_progress', 'signing')
        AND NOT EXISTS (SELECT 1 FROM signatures WHERE job_id = jobs.id)`,
@@ -104,8 +110,19 @@ function listUnsignedJobs(connection, buildingId) {
  */
 export async function syncOpenJobs(connection, buildingId, deletedPointIds) {
   for (const job of await listUnsignedJobs(connection, buildingId)) {
+    // A reopened job holds measurements that were signed for its customer, who may no longer own the building.
+    if (job.revision === 1) {
+      await syncJobCustomer(connection, job);
+    }
     await syncJobContent(connection, job, await listBuildingPointCopies(connection, buildingId), deletedPointIds);
     await refreshJobPointOrder(connection, job.id);
+  }
+}
+
+/** Moves the building's unsigned jobs, reopened ones included, to the building's customer. */
+export async function syncJobCustomers(connection, buildingId) {
+  for (const job of await listUnsignedJobs(connection, buildingId)) {
+    await syncJobCustomer(connection, job);
   }
 }
 
