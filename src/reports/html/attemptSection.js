@@ -3,6 +3,7 @@ import { getOutcome } from "../../domain/outcomes";
 import { joinParts } from "../../domain/text";
 import { describeEvaluation, describeLimits } from "../../procedures/describeEvaluation";
 import { describeParameters } from "../../procedures/parameters";
+import { sortRecordings } from "../../procedures/sortRecordings";
 import { getChannel } from "../../procedures/templates";
 import { renderLabelledLine, renderOutcome } from "./elements";
 import { markup, renderImage } from "./markup";
@@ -70,7 +71,7 @@ function renderChart({ subject, chartImagePath }) {
 /** Renders the point's `resultAttempt` below `heading`, with its charts beside the text or, if many, below it. */
 export function renderResultAttempt(point, heading, localizer) {
   const procedure = resolveAttemptProcedure(point, point.resultAttempt);
-  const recordingTexts = point.resultAttempt.recordings.map((recording) =>
+  const recordingTexts = sortRecordings(procedure, point.resultAttempt.recordings).map((recording) =>
     describeRecording(procedure, recording, localizer),
   );
   const charts = recordingTexts.filter(({ chartImagePath }) => chartImagePath).map(renderChart);

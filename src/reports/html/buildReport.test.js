@@ -114,6 +114,10 @@ describe("a gas tightness test with a sensor", () => {
   ])("prints %s", (description, expectedText) => {
     expect(text).toContain(expectedText);
   });
+
+  test("prints the evaluated run before the stabilisation", () => {
+    expect(text).toMatch(/Hold the test pressure: Min.* Stabilisation \(not evaluated\): Min/);
+  });
 });
 
 test("prints a measured zero", async () => {

@@ -69,7 +69,7 @@ describe("a measured job", () => {
   test("lists its single manual value as a reading", async () => {
     await openScreen("PointResult", await renderHome(MEASURED_JOB));
 
-    expect(screen.getByText(/temperature after 30 s$/i)).toBeOnTheScreen();
+    expect(screen.getByText("After 30 s")).toBeOnTheScreen();
   });
 
   test("takes a corrected location on the signing screen", async () => {

@@ -2,7 +2,6 @@ import { AppText } from "../../components/AppText";
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
 import { useLocalizer } from "../../locales/useLocalizer";
-import { describeManualReading } from "../../procedures/describeStep";
 import { getManualReadings } from "../../procedures/manualReadings";
 import { getStep } from "../../procedures/resolveProcedure";
 import { getChannel } from "../../procedures/templates";
@@ -10,13 +9,10 @@ import { QUANTITY_STYLES } from "../../theme/tokens";
 
 function describeReading(procedure, { stepId, channelId, plannedDurationMs }, localizer) {
   if (plannedDurationMs === null) {
-    return {
-      title: localizer.localizeText(getChannel(procedure.template, channelId).label),
-      subtitle: localizer.localizeText(getStep(procedure, stepId).title),
-    };
+    return localizer.localizeText(getStep(procedure, stepId).title);
   }
-  const manualReading = getManualReadings(procedure, stepId).find(({ channel }) => channel.id === channelId);
-  return { title: describeManualReading(manualReading, localizer) };
+  const { role, offsetMs } = getManualReadings(procedure, stepId).find(({ channel }) => channel.id === channelId);
+  return localizer.t(`pointResult:manualReading.${role}`, { offset: localizer.formatDuration(offsetMs / 1000) });
 }
 
 export function ReadingRow({ procedure, recording }) {
@@ -26,7 +22,8 @@ export function ReadingRow({ procedure, recording }) {
   return (
     <ListRow
       leading={<IconTile {...QUANTITY_STYLES[procedure.template.quantity]} />}
-      {...describeReading(procedure, recording, localizer)}
+      title={localizer.localizeText(channel.label)}
+      subtitle={describeReading(procedure, recording, localizer)}
       trailing={
         <AppText variant="section" isTabular>
           {localizer.formatMeasurement(recording.statistics.mean, channel)}

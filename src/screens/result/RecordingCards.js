@@ -1,17 +1,14 @@
 import { ListCard } from "../../components/ListCard";
 import { isSingleManualValue } from "../../domain/isSingleManualValue";
-import { getStep } from "../../procedures/resolveProcedure";
+import { sortRecordings } from "../../procedures/sortRecordings";
 import { ReadingRow } from "./ReadingRow";
 import { RunCard } from "./RunCard";
 
 /** One list of the single readings, and a chart with statistics for each timed run, evaluated runs first. */
 export function RecordingCards({ procedure, recordings }) {
   const isReading = (recording) => recording.plannedDurationMs === null || isSingleManualValue(recording);
-  const getSortKey = (recording) => (getStep(procedure, recording.stepId).isStabilisation ? 1 : 0);
   const readings = recordings.filter(isReading);
-  const runs = recordings
-    .filter((recording) => !isReading(recording))
-    .sort((first, second) => getSortKey(first) - getSortKey(second));
+  const runs = sortRecordings(procedure, recordings).filter((recording) => !isReading(recording));
 
   return (
     <>

@@ -46,7 +46,7 @@ export function LiveRun({ step, bindings }) {
   const selectedBinding = bindings[selectedIndex];
 
   return (
-    <View className="grow justify-center gap-2.5">
+    <View className="grow justify-center gap-2.5 pb-1.5">
       <RunReading step={step} binding={selectedBinding} />
       {bindings.length > 1 && (
         <View role="radiogroup" aria-label={t("runner:values")} className="flex-row gap-1.5">
