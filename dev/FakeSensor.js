@@ -77,6 +77,9 @@ export function createFakeSensor() {
       if (!device || deviceCondition === "unreachable") {
         throw new SensorError(`Simulated device is unreachable: ${id}`, { reason: "failed" });
       }
+      if (deviceCondition === "incompatible") {
+        throw new SensorError(`Simulated device is incompatible: ${id}`, { reason: "incompatible" });
+      }
       connectedDevice = device;
       startReadings(intervalMs);
       return { ...device, battery, updateIntervalMs };
@@ -109,6 +112,14 @@ export function createFakeSensor() {
     /** The devices accept connections but send nothing until `restoreDevice`. */
     simulateSilence() {
       deviceCondition = "silent";
+    },
+    /** The devices refuse connections as incompatible until `restoreDevice`. */
+    simulateIncompatibility() {
+      deviceCondition = "incompatible";
+    },
+    /** Ends the current scan with an error. */
+    simulateScanFailure() {
+      emit("scanError", new SensorError("Simulated scan failure", { reason: "failed" }));
     },
     restoreDevice() {
       deviceCondition = "working";

@@ -6,6 +6,8 @@ import { createExclusiveOpener } from "./createExclusiveOpener";
 import { createSimulatedDevice } from "./createSimulatedDevice";
 import { createFakeSensor } from "./FakeSensor";
 import { SAMPLE_DATA_SETS } from "./sampleData";
+import { enableTouchDragging } from "./services/enableTouchDragging";
+import { withCameraFailure } from "./withCameraFailure";
 import { withSimulatedConditions } from "./withSimulatedConditions";
 
 // The imports are dynamic because each module fails to load on the other platform.
@@ -14,6 +16,7 @@ async function createPlatformServices(logEvent) {
     const { createDeviceServices } = await import("../src/services/createDeviceServices");
     return createDeviceServices();
   }
+  enableTouchDragging();
   const { createBrowserServices } = await import("./services/createBrowserServices");
   return createBrowserServices({ logEvent });
 }
@@ -28,6 +31,7 @@ export async function createDevEnvironment() {
     {
       ...platformServices,
       sensorService: fakeSensor,
+      CameraView: withCameraFailure(platformServices.CameraView, simulatedDevice),
       openDatabase: createExclusiveOpener(platformServices.openDatabase),
     },
     simulatedDevice,

@@ -9,9 +9,11 @@ export function createSimulatedDevice() {
     cameraPermission: "granted",
     libraryPermission: "granted",
     isSharingAvailable: true,
+    isCameraFailing: false,
     isFileAccessStalled: false,
     isPrintingFailing: false,
     isReadingFailing: false,
+    isReadingStalled: false,
     isWritingFailing: false,
   }));
 }

@@ -14,11 +14,13 @@ export function withSimulatedConditions(services, simulatedDevice) {
     };
   }
 
-  async function openReader(path) {
-    while (getConditions().isFileAccessStalled) {
-      await yieldToEventLoop();
-    }
-    return fileStorage.openReader(path);
+  function stallWhile(conditionName, operation) {
+    return async (...parameters) => {
+      while (getConditions()[conditionName]) {
+        await yieldToEventLoop();
+      }
+      return operation(...parameters);
+    };
   }
 
   function limitPermission(getStatus) {
@@ -31,9 +33,10 @@ export function withSimulatedConditions(services, simulatedDevice) {
 
   async function openDatabase() {
     const sqliteDatabase = await services.openDatabase();
+    const getAllAsync = failWhen("isReadingFailing", (sql, parameters) => sqliteDatabase.getAllAsync(sql, parameters));
     return Object.assign(Object.create(sqliteDatabase), {
       runAsync: failWhen("isWritingFailing", (sql, parameters) => sqliteDatabase.runAsync(sql, parameters)),
-      getAllAsync: failWhen("isReadingFailing", (sql, parameters) => sqliteDatabase.getAllAsync(sql, parameters)),
+      getAllAsync: stallWhile("isReadingStalled", getAllAsync),
     });
   }
 
@@ -42,7 +45,7 @@ export function withSimulatedConditions(services, simulatedDevice) {
     openDatabase,
     fileStorage: {
       ...fileStorage,
-      openReader,
+      openReader: stallWhile("isFileAccessStalled", (path) => fileStorage.openReader(path)),
       getFreeByteCount: async () => Math.min(getConditions().freeByteCount, await fileStorage.getFreeByteCount()),
     },
     printService: { printToFile: failWhen("isPrintingFailing", printService.printToFile) },

@@ -83,6 +83,25 @@ async function dragRow(name, targetName) {
   await app.page.mouse.up();
 }
 
+async function getHandleCenter(name) {
+  const { x, y, width, height } = await app.getControl("button", `Reorder ${name}`).boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+// Playwright's touchscreen can only tap.
+async function dragRowByTouch(name, targetName) {
+  const start = await getHandleCenter(name);
+  const end = await getHandleCenter(targetName);
+  const session = await app.page.context().newCDPSession(app.page);
+  const sendTouch = (type, ...touchPoints) => session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  await sendTouch("touchStart", start);
+  await app.page.waitForTimeout(HOLD_DURATION_MS);
+  for (let stepNumber = 1; stepNumber <= DRAG_STEP_COUNT; stepNumber++) {
+    await sendTouch("touchMove", { x: start.x, y: start.y + ((end.y - start.y) * stepNumber) / DRAG_STEP_COUNT });
+  }
+  await sendTouch("touchEnd");
+}
+
 async function openSampleBuilding() {
   await app.pressControl("tab", "Buildings");
   await app.pressButton("Lindenallee 14");
@@ -113,6 +132,16 @@ test("stores the order of a dragged floor", async () => {
 
   assert.deepEqual(await listTreeNames(), ["2nd floor", "3rd floor", "1st floor"]);
   assert.deepEqual(app.consoleErrors, []);
+});
+
+test("reorders a floor that is dragged by touch", async () => {
+  await app.loadSampleData("plannedBuildings", { floorCount: 3, unitCount: 2 });
+  await openSampleBuilding();
+
+  await dragRowByTouch("1st floor", "3rd floor");
+  await waitForRow("1st floor", 2);
+
+  assert.deepEqual(await listTreeNames(), ["2nd floor", "3rd floor", "1st floor"]);
 });
 
 test("keeps a flat on its floor when it is dragged beyond its siblings", async () => {

@@ -7,7 +7,7 @@ import { getControlGroups } from "./controlGroups";
 import { SensorValueControl } from "./SensorValueControl";
 
 export function ControlPanel({ environment }) {
-  const lastEvent = useStore(environment.statusStore, (status) => status.lastEvent);
+  const { lastEvent, isAppRunning } = useStore(environment.statusStore);
 
   return (
     <ScrollView contentContainerClassName="gap-3 p-4">
@@ -16,9 +16,16 @@ export function ControlPanel({ environment }) {
         variant="tinted"
         isCompact
         label="Load sample data"
+        disabled={!isAppRunning}
         onPress={() => environment.loadSampleData("standard")}
       />
-      <Button variant="tinted" isCompact label="Restart the app" onPress={() => environment.restartApp()} />
+      <Button
+        variant="tinted"
+        isCompact
+        label="Restart the app"
+        disabled={!isAppRunning}
+        onPress={() => environment.restartApp()}
+      />
       {getControlGroups(environment).map((group) => (
         <ControlGroup key={group.title} {...group} />
       ))}

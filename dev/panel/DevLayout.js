@@ -2,6 +2,7 @@ import { useState } from "react";
 import { ActivityIndicator, useWindowDimensions, View } from "react-native";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 import { AppText } from "../../src/components/AppText";
+import { Icon } from "../../src/components/Icon";
 import { Touchable } from "../../src/components/Touchable";
 import { ThemeScope } from "../../src/theme/ThemeScope";
 import { ControlPanel } from "./ControlPanel";
@@ -13,15 +14,34 @@ function CollapsiblePanel({ environment }) {
 
   return (
     <SafeAreaView edges={["top"]}>
-      <Touchable aria-expanded={isExpanded} className="items-center py-1.5" onPress={() => setIsExpanded(!isExpanded)}>
+      <Touchable
+        aria-expanded={isExpanded}
+        className="flex-row items-center justify-center gap-1 py-1.5"
+        onPress={() => setIsExpanded(!isExpanded)}
+      >
         <AppText variant="label" tone="warning">
           Simulation controls
         </AppText>
+        <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={14} tone="warning" />
       </Touchable>
       <View className={isExpanded ? "h-64" : "hidden"}>
         <ControlPanel environment={environment} />
       </View>
     </SafeAreaView>
+  );
+}
+
+function SidePanel({ environment }) {
+  return (
+    <>
+      <View className="px-4 pt-4">
+        <AppText variant="section" tone="warning">
+          Simulation controls
+        </AppText>
+        <AppText variant="caption">For development only; not part of the app.</AppText>
+      </View>
+      <ControlPanel environment={environment} />
+    </>
   );
 }
 
@@ -33,7 +53,7 @@ export function DevLayout({ environment, children }) {
     <SafeAreaProvider>
       <View className={hasSidePanel ? "flex-1 flex-row" : "flex-1"}>
         <ThemeScope scheme="dark" className={hasSidePanel ? "w-80 bg-black" : "bg-black"}>
-          {hasSidePanel ? <ControlPanel environment={environment} /> : <CollapsiblePanel environment={environment} />}
+          {hasSidePanel ? <SidePanel environment={environment} /> : <CollapsiblePanel environment={environment} />}
         </ThemeScope>
         <View className="flex-1 justify-center">{children ?? <ActivityIndicator size="large" />}</View>
       </View>

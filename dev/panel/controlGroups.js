@@ -9,11 +9,16 @@ export function getControlGroups({ fakeSensor, simulatedDevice }) {
   return [
     {
       title: "Sensor link",
-      options: { Working: "restoreDevice", "Switched off": "simulateDisconnect", Silent: "simulateSilence" },
+      options: {
+        Working: "restoreDevice",
+        "Switched off": "simulateDisconnect",
+        Silent: "simulateSilence",
+        Incompatible: "simulateIncompatibility",
+      },
       applyValue: (functionName) => fakeSensor[functionName](),
     },
     {
-      title: "Waveform",
+      title: "Waveform (choose before zeroing)",
       options: { Sine: "sine", "Warming tap": "warmingTap", "Tight pipe": "tightPipe", "Leaking pipe": "leakingPipe" },
       applyValue: fakeSensor.setWaveform,
     },
@@ -29,6 +34,7 @@ export function getControlGroups({ fakeSensor, simulatedDevice }) {
       options: { Ample: AMPLE_FREE_BYTE_COUNT, "20 MB": 20e6, None: 0 },
       applyValue: setCondition("freeByteCount"),
     },
+    { title: "Camera", options: failureOptions, applyValue: setCondition("isCameraFailing") },
     { title: "Camera permission", options: permissionOptions, applyValue: setCondition("cameraPermission") },
     { title: "Library permission", options: permissionOptions, applyValue: setCondition("libraryPermission") },
     {

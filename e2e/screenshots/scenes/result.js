@@ -86,3 +86,11 @@ export async function showDialogs(app, captureState) {
   await app.pressButton(app.t("common:actions.cancel"));
   await captureState("photos-disabled");
 }
+
+export async function showCameraFailure(app, captureState) {
+  const routeParams = await app.loadSampleData("quickPoint", { templateId: "hot-tap", language: app.language });
+  await app.setConditions({ isCameraFailing: true });
+  await app.openScreen("Camera", routeParams);
+  await app.waitForText(app.t("photos:camera.failedTitle"));
+  await captureState("photos-camera-failed");
+}

@@ -70,3 +70,17 @@ export async function showBluetoothProblems(app, captureState) {
     await captureState(`sensor-bluetooth-${bluetoothState}`);
   }
 }
+
+export async function showFailures(app, captureState) {
+  await app.openScreen("Sensor");
+  await app.waitForText("SimBaro");
+  await app.controlSensor("simulateScanFailure");
+  await app.waitForText(app.t("sensor:scan.failed.title"));
+  await captureState("sensor-scan-failed");
+
+  await app.controlSensor("simulateIncompatibility");
+  await app.pressButton(app.t("sensor:actions.searchAgain"));
+  await app.pressButton("SimBaro");
+  await app.waitForText(app.t("sensor:failure.incompatible.message"));
+  await captureState("sensor-incompatible");
+}

@@ -24,6 +24,7 @@ export function DragHandle({ name, onPress, onShift }) {
 
   return (
     <Touchable
+      testID="drag-handle"
       aria-label={t("buildings:structure.reorder", { name })}
       accessibilityActions={accessibilityActions}
       onAccessibilityAction={(event) => onShift(ACTION_OFFSETS[event.nativeEvent.actionName])}
