@@ -1,10 +1,11 @@
+import { memo } from "react";
 import { FormTextField } from "../../components/forms/FormTextField";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { TEMPLATES } from "../../procedures/templates";
 import { ProcedureFields } from "../procedures/ProcedureFields";
 
 /** The fields of `createPointSchema`. Until the user types a name, it follows the chosen procedure. */
-export function PointFields({ form }) {
+export const PointFields = memo(function PointFields({ form }) {
   const { t, localizeText } = useLocalizer();
   const { control } = form;
 
@@ -33,4 +34,4 @@ export function PointFields({ form }) {
       />
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { Fragment } from "react";
+import { Fragment, memo } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
 import { useLocalizer } from "../../locales/useLocalizer";
@@ -11,7 +11,7 @@ import { TargetFields } from "./TargetFields";
 import { TemplateField } from "./TemplateField";
 
 /** Quantity, procedure, parameters, and target or limits. The form value `name` is that of `getProcedureFormValues`. */
-export function ProcedureFields({ control, name, onTemplateChange }) {
+export const ProcedureFields = memo(function ProcedureFields({ control, name, onTemplateChange }) {
   const localizer = useLocalizer();
   const {
     field: { value, onChange },
@@ -42,4 +42,4 @@ export function ProcedureFields({ control, name, onTemplateChange }) {
       </Fragment>
     </View>
   );
-}
+});
