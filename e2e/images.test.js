@@ -69,7 +69,7 @@ describe("a photo from the library", () => {
       .toBuffer();
     const app = await preview.openApp();
     const { pass } = await app.loadSampleData("pointResults");
-    await app.openScreen("Camera", pass);
+    await app.openScreen("PhotoCapture", pass);
     const images = await collectWrittenFiles(app, 2, () =>
       app.pickFile("Library", { name: "photo.jpg", mimeType: "image/jpeg", buffer }),
     );

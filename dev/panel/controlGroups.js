@@ -1,4 +1,4 @@
-import { AMPLE_FREE_BYTE_COUNT } from "../createSimulatedDevice";
+import { DEFAULT_FREE_BYTE_COUNT } from "../createSimulatedDevice";
 
 /** Returns the panel's single-choice controls. The first option of each is the initial state. */
 export function getControlGroups({ fakeSensor, simulatedDevice }) {
@@ -31,7 +31,7 @@ export function getControlGroups({ fakeSensor, simulatedDevice }) {
     { title: "Sensor battery", options: { Charged: 82, Low: 9 }, applyValue: fakeSensor.setBattery },
     {
       title: "Free storage",
-      options: { Ample: AMPLE_FREE_BYTE_COUNT, "20 MB": 20e6, None: 0 },
+      options: { Ample: DEFAULT_FREE_BYTE_COUNT, "20 MB": 20e6, None: 0 },
       applyValue: setCondition("freeByteCount"),
     },
     { title: "Camera", options: failureOptions, applyValue: setCondition("isCameraFailing") },

@@ -1,6 +1,6 @@
 import { Buffer } from "buffer";
 import { createStore, delMany, entries, set } from "idb-keyval";
-import { AMPLE_FREE_BYTE_COUNT } from "../createSimulatedDevice";
+import { DEFAULT_FREE_BYTE_COUNT } from "../createSimulatedDevice";
 
 /** A FileStorage on IndexedDB, with `getBlob` for the other browser stand-ins. `writeFile` also accepts a Blob. */
 export async function createBrowserFileStorage() {
@@ -74,6 +74,6 @@ export async function createBrowserFileStorage() {
     readBase64: async (path) => Buffer.from(await getBlob(path).arrayBuffer()).toString("base64"),
     readText: async (path) => getBlob(path).text(),
     copy: async (sourcePath, targetPath) => writeFile(targetPath, getBlob(sourcePath)),
-    getFreeByteCount: async () => AMPLE_FREE_BYTE_COUNT,
+    getFreeByteCount: async () => DEFAULT_FREE_BYTE_COUNT,
   };
 }

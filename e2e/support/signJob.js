@@ -26,7 +26,7 @@ export async function drawSignature(app, role) {
   await app.page.mouse.up();
 }
 
-export async function signAs(app, role, signerName) {
+export async function enterSignature(app, role, signerName) {
   await drawSignature(app, role);
   await app.enterText(getRoleLabel(app, "nameLabel", role), signerName);
 }
@@ -38,7 +38,7 @@ export async function waitForReport(app) {
 }
 
 export async function signAndFinish(app) {
-  await signAs(app, "technician", "M. Example");
+  await enterSignature(app, "technician", "M. Example");
   await app.pressButton(app.t("signing:finish"));
   await waitForReport(app);
 }

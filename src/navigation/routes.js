@@ -13,7 +13,7 @@ import { JobListScreen } from "../screens/jobs/JobListScreen";
 import { NewJobScreen } from "../screens/jobs/newJob/NewJobScreen";
 import { JobOverviewScreen } from "../screens/jobs/overview/JobOverviewScreen";
 import { QuickMeasurementScreen } from "../screens/jobs/quick/QuickMeasurementScreen";
-import { CameraScreen } from "../screens/photos/CameraScreen";
+import { PhotoCaptureScreen } from "../screens/photos/PhotoCaptureScreen";
 import { PhotoViewerScreen } from "../screens/photos/PhotoViewerScreen";
 import { PointResultScreen } from "../screens/result/PointResultScreen";
 import { RunnerScreen } from "../screens/runner/RunnerScreen";
@@ -50,7 +50,7 @@ export const STACK_ROUTES = {
   Sensor: SensorScreen, // { returnOnConnect? }
   Runner: RunnerScreen, // { jobId, jobPointId }
   PointResult: PointResultScreen, // { jobId, jobPointId, isNew? }
-  Camera: CameraScreen, // { jobPointId }
+  PhotoCapture: PhotoCaptureScreen, // { jobPointId }
   PhotoViewer: PhotoViewerScreen, // { jobPointId, photoId?, isReadOnly? }
   Signing: SigningScreen, // { jobId }
   ReportPreview: ReportPreviewScreen, // { jobId }

@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import nodePath from "node:path";
 import { pathToFileURL } from "node:url";
-import { AMPLE_FREE_BYTE_COUNT } from "../../dev/createSimulatedDevice";
+import { DEFAULT_FREE_BYTE_COUNT } from "../../dev/createSimulatedDevice";
 
 /** A FileStorage on real files below `rootDirectory`. Its I/O is synchronous, so it also completes under fake timers. */
 export function createNodeFileStorage(rootDirectory) {
@@ -56,6 +56,6 @@ export function createNodeFileStorage(rootDirectory) {
     move: async (sourcePath, targetPath) => fs.renameSync(getAbsolutePath(sourcePath), prepareTarget(targetPath)),
     copy: async (sourcePath, targetPath) => fs.copyFileSync(getAbsolutePath(sourcePath), prepareTarget(targetPath)),
     remove: async (path) => fs.rmSync(getAbsolutePath(path), { recursive: true, force: true }),
-    getFreeByteCount: async () => AMPLE_FREE_BYTE_COUNT,
+    getFreeByteCount: async () => DEFAULT_FREE_BYTE_COUNT,
   };
 }

@@ -90,7 +90,7 @@ export async function showDialogs(app, captureState) {
 export async function showCameraFailure(app, captureState) {
   const routeParams = await app.loadSampleData("quickPoint", { templateId: "hot-tap", language: app.language });
   await app.setConditions({ isCameraFailing: true });
-  await app.openScreen("Camera", routeParams);
+  await app.openScreen("PhotoCapture", routeParams);
   await app.waitForText(app.t("photos:camera.failedTitle"));
   await captureState("photos-camera-failed");
 }

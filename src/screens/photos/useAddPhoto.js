@@ -57,7 +57,7 @@ export function useAddPhoto(jobPointId) {
     if (photos.length >= MAX_PHOTO_COUNT) {
       await explainLimit();
     } else if (await requestAccess("camera")) {
-      navigation.navigate("Camera", { jobPointId });
+      navigation.navigate("PhotoCapture", { jobPointId });
     } else if ((await photoService.getPermission("library")) === "denied") {
       await explainDenial("both");
     } else {

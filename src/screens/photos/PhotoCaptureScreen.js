@@ -53,7 +53,7 @@ function LatestPhoto({ photos, onOpen }) {
 }
 
 /** Every photo belongs to the `jobPointId` with which the screen was opened, whatever the runner does meanwhile. */
-export function CameraScreen({ navigation, route }) {
+export function PhotoCaptureScreen({ navigation, route }) {
   const { jobPointId } = route.params;
   const { t } = useLocalizer();
   const { services, database } = useAppContext();
