@@ -1,22 +1,20 @@
 import assert from "node:assert/strict";
-import { after, afterEach, before, beforeEach, test } from "node:test";
+import { after, afterEach, beforeEach, test } from "node:test";
 import { startPreview } from "./support/startPreview.js";
 
 const MAX_TAP_COUNT = 40;
 const HOLD_DURATION_MS = 600;
 const DRAG_STEP_COUNT = 30;
 
-let preview;
+const preview = await startPreview();
+after(() => preview.close());
+
 let app;
 
-before(async () => {
-  preview = await startPreview();
-});
 beforeEach(async () => {
   app = await preview.openApp();
 });
 afterEach(() => app.close());
-after(() => preview.close());
 
 /** Counts in the page, so that no tap of the test goes uncounted. */
 function startCountingTaps() {
@@ -74,18 +72,18 @@ function waitForRow(name, index) {
     .waitFor();
 }
 
-async function dragRow(name, targetName) {
-  const target = await app.getControl("button", `Reorder ${targetName}`).boundingBox();
-  await app.getControl("button", `Reorder ${name}`).hover();
-  await app.page.mouse.down();
-  await app.page.waitForTimeout(HOLD_DURATION_MS);
-  await app.page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: DRAG_STEP_COUNT });
-  await app.page.mouse.up();
-}
-
 async function getHandleCenter(name) {
   const { x, y, width, height } = await app.getControl("button", `Reorder ${name}`).boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
+}
+
+async function dragRow(name, targetName) {
+  const end = await getHandleCenter(targetName);
+  await app.getControl("button", `Reorder ${name}`).hover();
+  await app.page.mouse.down();
+  await app.page.waitForTimeout(HOLD_DURATION_MS);
+  await app.page.mouse.move(end.x, end.y, { steps: DRAG_STEP_COUNT });
+  await app.page.mouse.up();
 }
 
 // Playwright's touchscreen can only tap.

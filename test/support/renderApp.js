@@ -76,3 +76,9 @@ export async function pressButtonTwice(name) {
   fireEvent.press(button);
   await waitUntilSettled();
 }
+
+export async function pressButtons(...names) {
+  for (const name of names) {
+    await pressButton(name);
+  }
+}

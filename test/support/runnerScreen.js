@@ -1,7 +1,7 @@
 import { runnerDataSets } from "../../dev/sampleData/sets/runnerDataSets";
 import { connectFakeSensor } from "./connectFakeSensor";
 import { createTestEnvironment } from "./createTestEnvironment";
-import { openScreen, pressButton, renderApp } from "./renderApp";
+import { openScreen, pressButtons, renderApp } from "./renderApp";
 
 const KEY_LABELS = { ".": "Decimal separator", "-": "Change sign" };
 
@@ -15,12 +15,6 @@ export async function openQuickPoint(point, { device, ...environmentOptions } = 
   await renderApp(environment);
   await openScreen("Runner", routeParams);
   return { ...environment, ...routeParams };
-}
-
-export async function pressButtons(...names) {
-  for (const name of names) {
-    await pressButton(name);
-  }
 }
 
 /** Types `text`, such as "-5.5", on the runner's keypad. */

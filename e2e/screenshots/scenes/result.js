@@ -1,11 +1,9 @@
+import { centerElement } from "../../support/centerElement.js";
+
 async function openResult(app, routeParams) {
   await app.openTab("Home");
   await app.openScreen("PointResult", routeParams);
   await app.waitForText(app.t("photos:note.title"));
-}
-
-function scrollToText(app, text) {
-  return app.getText(text).evaluate((element) => element.scrollIntoView({ block: "center" }));
 }
 
 export async function showResults(app, captureState) {
@@ -16,7 +14,7 @@ export async function showResults(app, captureState) {
   }
   for (const kind of ["pass", "fail"]) {
     await openResult(app, routeParamsByKind[kind]);
-    await scrollToText(app, app.t("pointResult:measuredAt"));
+    await centerElement(app.getText(app.t("pointResult:measuredAt")));
     await captureState(`result-${kind}-details`);
   }
   await app.pressButton(app.t("pointResult:actions.redo"));
@@ -61,7 +59,7 @@ export async function showPhotos(app, captureState) {
 
   await app.pressButton(app.t("common:actions.delete"));
   await app.pressButton(app.t("common:actions.close"));
-  await scrollToText(app, app.t("photos:count", { photoCount: 9, maxCount: 10 }));
+  await centerElement(app.getText(app.t("photos:count", { photoCount: 9, maxCount: 10 })));
   await captureState("photos-grid");
 }
 

@@ -1,7 +1,7 @@
 import { FAKE_MULTIMETER } from "../../../dev/fakeSensorDevices";
 import { createTestEnvironment } from "../../../test/support/createTestEnvironment";
-import { advanceTime, pressButton, renderApp } from "../../../test/support/renderApp";
-import { enterKeypadValue, openQuickPoint, pressButtons } from "../../../test/support/runnerScreen";
+import { advanceTime, pressButton, pressButtons, renderApp } from "../../../test/support/renderApp";
+import { enterKeypadValue, openQuickPoint } from "../../../test/support/runnerScreen";
 import { trackRenderedTexts } from "../../../test/support/trackRenderedTexts";
 
 test("a new reading of a timed run re-renders only the live values", async () => {

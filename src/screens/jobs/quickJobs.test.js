@@ -1,8 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { createSampleQuickJob } from "../../../dev/sampleData/sampleJobs";
 import { createJobFixtures } from "../../../test/support/jobFixtures";
-import { enterText, openScreen, pressButton, renderApp } from "../../../test/support/renderApp";
-import { pressButtons } from "../../../test/support/runnerScreen";
+import { enterText, openScreen, pressButton, pressButtons, renderApp } from "../../../test/support/renderApp";
 import { drawSignature } from "../../../test/support/signJob";
 import { listJobs } from "../../database/jobLists";
 import { getSettings, updateSettings } from "../../database/settings";

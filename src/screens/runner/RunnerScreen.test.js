@@ -5,8 +5,8 @@ import { Dimensions } from "react-native";
 import { FAKE_BAROMETER, FAKE_MULTIMETER } from "../../../dev/fakeSensorDevices";
 import { LOAD_TEST, TIMED_LOG } from "../../../test/support/createRunnerDriver";
 import { GERMAN_LOCALE } from "../../../test/support/createTestEnvironment";
-import { advanceTime, enterText, pressButton, pressControl } from "../../../test/support/renderApp";
-import { enterKeypadValue, openQuickPoint, pressButtons } from "../../../test/support/runnerScreen";
+import { advanceTime, enterText, pressButton, pressButtons, pressControl } from "../../../test/support/renderApp";
+import { enterKeypadValue, openQuickPoint } from "../../../test/support/runnerScreen";
 import { StepLayout } from "./StepLayout";
 
 jest.mock("expo-haptics", () => ({ ...jest.requireActual("expo-haptics"), notificationAsync: jest.fn() }));

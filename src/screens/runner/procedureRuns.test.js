@@ -9,10 +9,11 @@ import {
   changeAppState,
   openScreen,
   pressButton,
+  pressButtons,
   renderApp,
   restartApp,
 } from "../../../test/support/renderApp";
-import { openQuickPoint, pressButtons } from "../../../test/support/runnerScreen";
+import { openQuickPoint } from "../../../test/support/runnerScreen";
 
 const STAGE_DURATION_MS = 600_000;
 

@@ -7,11 +7,11 @@ import {
   enterText,
   openScreen,
   pressButton,
+  pressButtons,
   pressControl,
   renderApp,
   waitUntilSettled,
 } from "../../../../test/support/renderApp";
-import { pressButtons } from "../../../../test/support/runnerScreen";
 import { signAndFinish } from "../../../../test/support/signJob";
 import { simulateWriteFailure } from "../../../../test/support/simulateWriteFailure";
 import { attachCustomer, getJob } from "../../../database/jobs";
