@@ -23,7 +23,7 @@ export function ReadingDisplay({ label, valueText, unit, isStale = false, childr
         maxFontSize={isVeryShort ? 60 : 96}
         className="justify-center"
       />
-      <View className="mt-0.5 min-h-[25px] flex-row flex-wrap justify-center gap-1.5">{children}</View>
+      <View className="mt-1.5 min-h-[25px] flex-row flex-wrap justify-center gap-1.5">{children}</View>
     </View>
   );
 }

@@ -10,8 +10,8 @@ import { JobProgress } from "../jobs/JobProgress";
 import { SensorPill } from "../sensor/SensorPill";
 import { JobContext, useRunnerStore } from "./RunnerContext";
 
-// The gutters, the exit button and a sensor pill with its status text.
-const CONTROLS_WIDTH_PT = 218;
+// The gutters, the exit button and a sensor pill with its longest status text.
+const CONTROLS_WIDTH_PT = 240;
 // The mean advance of Inter at the size of the title.
 const TITLE_CHARACTER_WIDTH_PT = 9.5;
 
