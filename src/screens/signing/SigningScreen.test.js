@@ -29,7 +29,9 @@ async function openSigning() {
 
 beforeEach(async () => {
   environment = await createTestEnvironment();
-  ({ jobId, jobPointId } = await environment.database.write((connection) => createMeasuredQuickJob(connection)));
+  ({ jobId, jobPointId } = await environment.database.write((connection) =>
+    createMeasuredQuickJob(connection, { source: "simulated" }),
+  ));
 });
 
 describe("the signing screen", () => {
