@@ -1,6 +1,6 @@
 import { getJobPoint } from "../database/jobPoints";
 import { insertPhoto } from "../database/photos";
-import { getJobDirectory } from "../domain/filePaths";
+import { withNewJobFiles } from "../domain/withNewJobFiles";
 
 const PHOTO_OPTIONS = { maxSidePx: 1600, format: "jpeg" };
 const PREVIEW_OPTIONS = { maxSidePx: 800, format: "jpeg" };
@@ -9,17 +9,15 @@ const PREVIEW_OPTIONS = { maxSidePx: 800, format: "jpeg" };
 export async function savePhoto({ services, database }, jobPointId, sourceUri) {
   const { createId, fileStorage, photoService } = services;
   const { jobId } = await database.read((connection) => getJobPoint(connection, jobPointId));
-  const id = createId();
-  const filePath = `${getJobDirectory(jobId)}/photo-${id}.jpg`;
-  const previewPath = `${getJobDirectory(jobId)}/photo-${id}-preview.jpg`;
 
-  try {
+  await withNewJobFiles(services, jobId, async (createPath) => {
+    const filePath = createPath("photo", "jpg");
+    const previewPath = createPath("preview", "jpg");
     await photoService.saveResizedImage(sourceUri, filePath, PHOTO_OPTIONS);
     // Decoding the stored photo takes a fraction of the time and memory that the camera's original needs.
     await photoService.saveResizedImage(fileStorage.getUri(filePath), previewPath, PREVIEW_OPTIONS);
-    await database.write((connection) => insertPhoto(connection, { id, jobPointId, filePath, previewPath }));
-  } catch (error) {
-    await Promise.allSettled([fileStorage.remove(filePath), fileStorage.remove(previewPath)]);
-    throw error;
-  }
+    await database.write((connection) =>
+      insertPhoto(connection, { id: createId(), jobPointId, filePath, previewPath }),
+    );
+  });
 }

@@ -5,13 +5,13 @@ import { replaceReportFile } from "../database/reportFile";
 import { assertSignaturesUnchanged } from "../database/signatures";
 import { isJobFinished } from "../domain/jobStatus";
 import { UserFacingError } from "../domain/UserFacingError";
+import { withNewJobFiles } from "../domain/withNewJobFiles";
 import { createTaskQueue } from "../utils/createTaskQueue";
 import { memoizeByKey } from "../utils/memoizeByKey";
 import { buildReport } from "./html/buildReport";
 import { writePdf } from "./pdf/writePdf";
 import { createReportNumber } from "./reportNumber";
 import { createSignedHeader } from "./signedHeader";
-import { withNewJobFiles } from "./withNewJobFiles";
 
 const getReportQueue = memoizeByKey(createTaskQueue);
 

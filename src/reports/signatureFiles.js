@@ -1,8 +1,8 @@
 import { getTimestamp } from "../database/getTimestamp";
 import { listSignatures, replaceSignatures } from "../database/signatures";
 import { buildSignatureSvg, parseSignatureSvg } from "../domain/signatureStrokes";
+import { withNewJobFiles } from "../domain/withNewJobFiles";
 import palette from "../theme/palette.json";
-import { withNewJobFiles } from "./withNewJobFiles";
 
 /** Returns the job's signature rows with their `strokes`. */
 export async function loadSignatures(connection, fileStorage, jobId) {

@@ -1,10 +1,10 @@
 import { listExportJobs } from "../../database/archive";
 import { assertFreeSpace, BYTES_PER_MEGABYTE } from "../../domain/storageSpace";
 import { UserFacingError } from "../../domain/UserFacingError";
+import { createTimeSlicer } from "../../utils/cancellation";
 import { splitIntoChunks } from "../../utils/collections";
 import { getReportFileName } from "../reportFileName";
 import { createNameRegistry } from "./entryNames";
-import { createTimeSlicer } from "./interruption";
 import { assertWithinZipLimits } from "./zipLimits";
 
 const JOBS_PER_QUERY = 100;

@@ -1,9 +1,9 @@
 import { listExportJobs } from "../../database/archive";
 import { getReportData } from "../../database/reportData";
+import { createTimeSlicer, raceWithCancellation } from "../../utils/cancellation";
 import { ensureReportFile } from "../finishJob";
 import { formatCsvHeader, formatCsvRows, getCsvDialect } from "./csvFormat";
 import { buildCsvRows } from "./csvRows";
-import { createTimeSlicer, raceWithCancellation } from "./interruption";
 import { createJobChangedError } from "./planExport";
 import { writeZip } from "./writeZip";
 
@@ -20,11 +20,11 @@ async function openCsvWriter({ services, database }, { csvPath, signal }, locali
   const dialect = getCsvDialect(services.systemSettings.getLocale());
   const fileWriter = await services.fileStorage.openWriter(csvPath);
   const writeText = (text) => fileWriter.write(new TextEncoder().encode(text));
-  let closing = null;
+  let closePromise = null;
 
   async function writeJobRows(report) {
-    const reading = database.read((connection) => getUnchangedReportData(connection, report));
-    const { job, points } = await raceWithCancellation(reading, signal);
+    const readPromise = database.read((connection) => getUnchangedReportData(connection, report));
+    const { job, points } = await raceWithCancellation(readPromise, signal);
     const yieldIfDue = createTimeSlicer(signal);
     for (const point of points) {
       const rows = buildCsvRows(job, point, localizer).map((row) => ({ ...row, fileName: report.fileName }));
@@ -36,7 +36,7 @@ async function openCsvWriter({ services, database }, { csvPath, signal }, locali
   return {
     writeHeader: () => writeText(formatCsvHeader(dialect, localizer)),
     writeJobRows,
-    close: () => (closing ??= fileWriter.close()),
+    close: () => (closePromise ??= fileWriter.close()),
   };
 }
 

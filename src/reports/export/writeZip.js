@@ -1,7 +1,7 @@
+import { createTimeSlicer } from "../../utils/cancellation";
 import "./installBuffer";
 import JSZip from "jszip";
 import { Readable } from "readable-stream";
-import { createTimeSlicer } from "./interruption";
 import { assertWithinZipLimits } from "./zipLimits";
 
 // The CRC-32 of one read takes about 10 ms without a JIT compiler and cannot be interrupted.

@@ -1,5 +1,5 @@
 import { PDFDict, PDFName } from "@cantoo/pdf-lib";
-import { CancellationError, throwIfCancelled } from "../../utils/cancellation";
+import { raceWithCancellation, throwIfCancelled } from "../../utils/cancellation";
 import { createTaskQueue } from "../../utils/createTaskQueue";
 import { memoizeByKey } from "../../utils/memoizeByKey";
 import { withTimeout } from "../../utils/withTimeout";
@@ -11,15 +11,6 @@ const PRINT_TIMEOUT_MS = 90_000;
 // Concurrent calls of expo-print can hang.
 const getPrintQueue = memoizeByKey(createTaskQueue);
 
-/** A print cannot be stopped, so on cancellation it stays in the queue and only the wait for it ends. */
-function waitUnlessCancelled(printing, signal) {
-  return new Promise((resolve, reject) => {
-    const rejectAsCancelled = () => reject(new CancellationError());
-    signal?.addEventListener("abort", rejectAsCancelled);
-    printing.then(resolve, reject).finally(() => signal?.removeEventListener("abort", rejectAsCancelled));
-  });
-}
-
 function isFont(object) {
   return object instanceof PDFDict && object.get(PDFName.Type) === PDFName.Font;
 }
@@ -28,14 +19,15 @@ function isFont(object) {
 export async function printPart({ printService, fileStorage }, html, outputPath, signal) {
   throwIfCancelled(signal);
   const enqueuePrint = getPrintQueue(printService);
-  const printing = enqueuePrint(() =>
+  const printPromise = enqueuePrint(() =>
     withTimeout(
       printService.printToFile(html, outputPath, PAGE_MARGINS_PT),
       PRINT_TIMEOUT_MS,
       `Printing ${outputPath}`,
     ),
   );
-  await waitUnlessCancelled(printing, signal);
+  // A print cannot be stopped, so on cancellation it stays in the queue and only the wait for it ends.
+  await raceWithCancellation(printPromise, signal);
   const pdf = await loadPdf(fileStorage, outputPath);
   // A WebView that fails to load the HTML reports no error and prints a page without text, which has no font.
   const hasText = pdf.context.enumerateIndirectObjects().some(([, object]) => isFont(object));
