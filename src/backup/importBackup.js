@@ -1,5 +1,6 @@
 import { syncOpenJobs } from "../database/jobSync";
 import { getSettings } from "../database/settings";
+import { IN_ID_LIST } from "../database/sqlFragments";
 import { getJobDirectory } from "../domain/filePaths";
 import { copyJobRows, listJobFilePaths } from "./jobRows";
 import { countRecordChanges, mergeRecords } from "./mergeRecords";
@@ -14,9 +15,8 @@ async function compareKeys(source, target, listKeys) {
   return { addedKeys, counts: { added: addedKeys.length, updated: 0, unchanged: keys.length - addedKeys.length } };
 }
 
-async function listSettingKeys(connection) {
-  const rows = await connection.getAll("SELECT key FROM settings");
-  return rows.map((row) => row.key);
+function listSettingKeys(connection) {
+  return connection.getColumn("SELECT key FROM settings");
 }
 
 async function countChanges(source, target) {
@@ -29,11 +29,11 @@ async function countChanges(source, target) {
 
 /** The local version of a building can be newer than the one that a job in the file has copied. */
 async function syncAddedJobs(target, jobIds) {
-  const rows = await target.getAll(
-    "SELECT DISTINCT building_id FROM jobs WHERE status != 'finished' AND id IN (SELECT value FROM json_each(?))",
+  const buildingIds = await target.getColumn(
+    `SELECT DISTINCT building_id FROM jobs WHERE status != 'finished' AND id ${IN_ID_LIST}`,
     [jobIds],
   );
-  for (const { buildingId } of rows) {
+  for (const buildingId of buildingIds) {
     await syncOpenJobs(target, buildingId);
   }
 }

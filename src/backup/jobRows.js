@@ -1,5 +1,4 @@
-const JOB_POINT_IDS = "SELECT id FROM job_points WHERE job_id = ?";
-const ATTEMPT_IDS = `SELECT id FROM attempts WHERE job_point_id IN (${JOB_POINT_IDS})`;
+import { ATTEMPT_IDS, IN_ID_LIST, JOB_POINT_IDS } from "../database/sqlFragments";
 
 /** The condition that selects one job's rows of each table with text ids, parents first. */
 const JOB_CONDITIONS = {
@@ -21,12 +20,11 @@ const PATH_QUERIES = [
 ];
 
 /** Returns the path of every file that a row of the job refers to. */
-export async function listJobFilePaths(connection, jobId) {
-  const rows = await connection.getAll(
+export function listJobFilePaths(connection, jobId) {
+  return connection.getColumn(
     `SELECT path FROM (${PATH_QUERIES.join(" UNION ")}) WHERE path IS NOT NULL`,
     PATH_QUERIES.map(() => jobId),
   );
-  return rows.map((row) => row.path);
 }
 
 async function copyRecording(source, target, recording, targetId) {
@@ -48,11 +46,10 @@ export async function copyJobRows(source, target, jobId) {
     jobId,
   ]);
   // Each installation counts its own recording ids. They order a report, so one collision replaces all of the job's.
-  const hasIdCollision = await target.getFirst(
-    "SELECT id FROM recordings WHERE id IN (SELECT value FROM json_each(?)) LIMIT 1",
-    [recordings.map(({ id }) => id)],
-  );
+  const collidingRow = await target.getFirst(`SELECT id FROM recordings WHERE id ${IN_ID_LIST} LIMIT 1`, [
+    recordings.map(({ id }) => id),
+  ]);
   for (const recording of recordings) {
-    await copyRecording(source, target, recording, hasIdCollision ? null : recording.id);
+    await copyRecording(source, target, recording, collidingRow ? null : recording.id);
   }
 }

@@ -1,4 +1,5 @@
 import { syncOpenJobs } from "../database/jobSync";
+import { IN_ID_LIST } from "../database/sqlFragments";
 import { listStructureRows } from "../database/structure";
 import { getSizeError } from "../domain/structureLimits";
 import { countItemsByKind } from "../domain/structureTree";
@@ -6,8 +7,6 @@ import { ALL_ROWS, forEachPage } from "./scopes";
 
 /** Tables whose records have `updated_at` and are merged one by one. */
 const RECORD_TABLES = ["customers", "buildings", "structure_nodes", "measuring_points"];
-
-const IN_ID_LIST = "IN (SELECT value FROM json_each(?))";
 
 function getMergeAction(record, localUpdatedAt) {
   if (localUpdatedAt === undefined) {
@@ -45,7 +44,8 @@ export async function countRecordChanges(source, target) {
 }
 
 // Contact persons are fields of their customer: they have no timestamp, and every save gives them new ids.
-async function replaceContacts(source, target, customerIds) {
+async function replaceContacts(source, target, customers) {
+  const customerIds = customers.map(({ id }) => id);
   const contacts = await source.getAll(`SELECT * FROM contact_persons WHERE customer_id ${IN_ID_LIST}`, [customerIds]);
   await target.run(`DELETE FROM contact_persons WHERE customer_id ${IN_ID_LIST}`, [customerIds]);
   await target.insertRows("contact_persons", contacts);
@@ -91,20 +91,15 @@ function mergeTable(source, target, tableName, handleMerged) {
 /** Merges the file's customers, buildings, nodes and points into the transaction `target`. */
 export async function mergeRecords(source, target) {
   const changedBuildingIds = new Set();
-  const collectIds = (fieldName) => (records) => records.forEach((record) => changedBuildingIds.add(record[fieldName]));
+  const markBuildings = (buildings) => buildings.forEach(({ id }) => changedBuildingIds.add(id));
+  const markParentBuildings = (items) => items.forEach(({ buildingId }) => changedBuildingIds.add(buildingId));
 
   // A node that was moved can come before its parent.
   await target.executeScript("PRAGMA defer_foreign_keys = ON");
-  await mergeTable(source, target, "customers", (customers) =>
-    replaceContacts(
-      source,
-      target,
-      customers.map(({ id }) => id),
-    ),
-  );
-  await mergeTable(source, target, "buildings", collectIds("id"));
-  await mergeTable(source, target, "structure_nodes", collectIds("buildingId"));
-  await mergeTable(source, target, "measuring_points", collectIds("buildingId"));
+  await mergeTable(source, target, "customers", (customers) => replaceContacts(source, target, customers));
+  await mergeTable(source, target, "buildings", markBuildings);
+  await mergeTable(source, target, "structure_nodes", markParentBuildings);
+  await mergeTable(source, target, "measuring_points", markParentBuildings);
   await restoreArchivedAncestors(target);
 
   for (const buildingId of changedBuildingIds) {

@@ -1,7 +1,7 @@
 import { getJobRow } from "../database/jobLifeCycle";
 
 /** Parents come before their children. */
-export const PLANNING_TABLES = ["customers", "contact_persons", "buildings", "structure_nodes", "measuring_points"];
+const PLANNING_TABLES = ["customers", "contact_persons", "buildings", "structure_nodes", "measuring_points"];
 
 /** Tables whose rows an import adds where the primary key is new, and never changes. */
 export const ADDITIVE_TABLES = ["procedure_templates", "sensor_devices", "export_runs", "settings"];
@@ -24,9 +24,8 @@ function getPlanningFilters({ customerId, buildingId, includesArchived }) {
   };
 }
 
-export async function listJobIds(connection) {
-  const rows = await connection.getAll("SELECT id FROM jobs ORDER BY rowid");
-  return rows.map((row) => row.id);
+export function listJobIds(connection) {
+  return connection.getColumn("SELECT id FROM jobs ORDER BY rowid");
 }
 
 /**

@@ -40,10 +40,9 @@ export async function listFinishedJobs(connection, { limit, ...filters }) {
 }
 
 /** @param {ArchiveFilters} filters */
-export async function listFinishedJobIds(connection, filters) {
+export function listFinishedJobIds(connection, filters) {
   const { sql, parameters } = buildCondition(filters);
-  const rows = await connection.getAll(`SELECT id FROM jobs WHERE ${sql} ${NEWEST_FIRST}`, parameters);
-  return rows.map((row) => row.id);
+  return connection.getColumn(`SELECT id FROM jobs WHERE ${sql} ${NEWEST_FIRST}`, parameters);
 }
 
 /** Returns those of `jobIds` that are finished, in that order, with what an export needs to name and size them. */

@@ -1,12 +1,13 @@
 import { getTimestamp } from "./getTimestamp";
+import { IN_ID_LIST } from "./sqlFragments";
 
 const NODE_KINDS_BOTTOM_UP = ["room", "unit", "floor", "section"];
 
 export function archiveRecords(connection, tableName, ids) {
-  return connection.run(
-    `UPDATE ${tableName} SET is_archived = 1, updated_at = ? WHERE id IN (SELECT value FROM json_each(?))`,
-    [getTimestamp(), ids],
-  );
+  return connection.run(`UPDATE ${tableName} SET is_archived = 1, updated_at = ? WHERE id ${IN_ID_LIST}`, [
+    getTimestamp(),
+    ids,
+  ]);
 }
 
 /** Erases the archived points, nodes, buildings and customers to which nothing refers any more. */

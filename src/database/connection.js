@@ -3,10 +3,7 @@ import { decodeRows, encodeValue, getColumnName } from "./rowMapping";
 
 const MAX_PARAMETER_COUNT = 3000;
 
-/**
- * Wraps an expo-sqlite database. Every SQL function in this directory takes the result as its first argument.
- * An array parameter binds as JSON, so a list of ids is written `id IN (SELECT value FROM json_each(?))`.
- */
+/** Wraps an expo-sqlite database. Every SQL function in this directory takes the result as its first argument. */
 export function createConnection(sqliteDatabase) {
   const run = (sql, parameters = []) => sqliteDatabase.runAsync(sql, parameters.map(encodeValue));
 
@@ -17,6 +14,12 @@ export function createConnection(sqliteDatabase) {
   async function getFirst(sql, parameters) {
     const rows = await getAll(sql, parameters);
     return rows[0] ?? null;
+  }
+
+  /** Returns the values of a query that has one result column. */
+  async function getColumn(sql, parameters) {
+    const rows = await getAll(sql, parameters);
+    return rows.map((row) => Object.values(row)[0]);
   }
 
   function runInsert(tableName, fieldNames, rows, conflictClause = "") {
@@ -48,6 +51,7 @@ export function createConnection(sqliteDatabase) {
     run,
     getAll,
     getFirst,
+    getColumn,
     insertRow: (tableName, row) => runInsert(tableName, Object.keys(row), [row]),
     insertRows,
     updateRow,

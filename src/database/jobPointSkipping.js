@@ -2,13 +2,13 @@ import { closeOpenAttempt, hasRecordedFailure } from "./attempts";
 import { beginJobPointEdit, refreshJobStatus } from "./jobLifeCycle";
 import { setCurrentJobPoint } from "./jobPoints";
 import { syncJobBuilding } from "./jobSync";
+import { HAS_ATTEMPT, IN_ID_LIST } from "./sqlFragments";
 
-const SELECTED_POINTS = "job_id = ? AND status = ? AND id IN (SELECT value FROM json_each(?))";
+const SELECTED_POINTS = `job_id = ? AND status = ? AND id ${IN_ID_LIST}`;
 
 async function preserveFailures(connection, jobId, jobPointIds) {
   const attemptedPoints = await connection.getAll(
-    `SELECT id FROM job_points
-     WHERE ${SELECTED_POINTS} AND EXISTS (SELECT 1 FROM attempts WHERE job_point_id = job_points.id)`,
+    `SELECT id FROM job_points WHERE ${SELECTED_POINTS} AND ${HAS_ATTEMPT}`,
     [jobId, "pending", jobPointIds],
   );
   for (const { id } of attemptedPoints) {

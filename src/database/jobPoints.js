@@ -23,8 +23,8 @@ export async function getJobPoint(connection, jobPointId) {
 }
 
 /** Returns each template version that the job uses, in the order of first use. */
-export async function listJobTemplates(connection, jobId) {
-  const rows = await connection.getAll(
+export function listJobTemplates(connection, jobId) {
+  return connection.getColumn(
     `SELECT template
      FROM (
        SELECT template_id, template_version, min(sort_index) AS first_index
@@ -34,7 +34,6 @@ export async function listJobTemplates(connection, jobId) {
      ORDER BY first_index`,
     [jobId],
   );
-  return rows.map((row) => row.template);
 }
 
 function findPendingJobPoint(connection, jobId, minSortIndex) {
@@ -59,13 +58,10 @@ export async function findResumeJobPoint(connection, job) {
   return currentPoint ?? findNextPendingJobPoint(connection, job.id, job.currentJobPointId);
 }
 
-export async function updateJobPointStatus(
-  connection,
-  jobPointId,
-  { status, result = "none", isIncomplete = false, skipReason = null },
-) {
+/** Makes a job point done or pending, which also withdraws a skip. */
+export async function updateJobPointStatus(connection, jobPointId, { status, result, isIncomplete }) {
   const jobId = await beginJobPointEdit(connection, jobPointId);
-  await connection.updateRow("job_points", jobPointId, { status, result, isIncomplete, skipReason });
+  await connection.updateRow("job_points", jobPointId, { status, result, isIncomplete, skipReason: null });
   await refreshJobStatus(connection, jobId);
 }
 

@@ -2,18 +2,15 @@ import { sortJobPoints } from "../domain/jobPointOrder";
 import { beginJobEdit, getEditableJob, getJobRow, refreshJobStatus } from "./jobLifeCycle";
 import { listBranchPointCopies, listBuildingPointCopies, storeTemplates } from "./jobPointCopies";
 import { getColumnName } from "./rowMapping";
+import { HAS_ATTEMPT, HAS_PHOTO_OR_NOTE, IN_ID_LIST } from "./sqlFragments";
 import { SIBLING_ORDER } from "./structure";
 
 // The unary plus keeps SQLite on the index of point_id, so that it does not read every point of the job.
 function listUnmeasuredJobPoints(connection, jobId, pointIds) {
   return connection.getAll(
-    `SELECT *,
-       status = 'skipped'
-         OR EXISTS (SELECT 1 FROM photos WHERE job_point_id = job_points.id)
-         OR EXISTS (SELECT 1 FROM notes WHERE job_point_id = job_points.id) AS is_annotated
+    `SELECT *, status = 'skipped' OR ${HAS_PHOTO_OR_NOTE} AS is_annotated
      FROM job_points
-     WHERE +job_id = ? AND point_id IN (SELECT value FROM json_each(?))
-       AND NOT EXISTS (SELECT 1 FROM attempts WHERE job_point_id = job_points.id)`,
+     WHERE +job_id = ? AND point_id ${IN_ID_LIST} AND NOT ${HAS_ATTEMPT}`,
     [jobId, pointIds],
   );
 }
@@ -57,7 +54,7 @@ async function syncJobContent(connection, job, pointCopies, deletedPointIds = ne
   }
   await beginJobEdit(connection, job.id);
   await updatePointCopies(connection, updates);
-  await connection.run("DELETE FROM job_points WHERE id IN (SELECT value FROM json_each(?))", [removedIds]);
+  await connection.run(`DELETE FROM job_points WHERE id ${IN_ID_LIST}`, [removedIds]);
   await refreshJobStatus(connection, job.id);
 }
 
@@ -68,11 +65,8 @@ async function syncJobCustomer(connection, job) {
   }
 }
 
-async function listIdsInSiblingOrder(connection, tableName, buildingId) {
-  const rows = await connection.getAll(`SELECT id FROM ${tableName} WHERE building_id = ? ${SIBLING_ORDER}`, [
-    buildingId,
-  ]);
-  return rows.map((row) => row.id);
+function listIdsInSiblingOrder(connection, tableName, buildingId) {
+  return connection.getColumn(`SELECT id FROM ${tableName} WHERE building_id = ? ${SIBLING_ORDER}`, [buildingId]);
 }
 
 /** Renumbers the `sort_index` of the job's points in tree order. */

@@ -7,6 +7,7 @@ import { getTimestamp } from "./getTimestamp";
 import { beginJobEdit, getJobRow, reopenJob } from "./jobLifeCycle";
 import { refreshJobSearchText } from "./jobSearchText";
 import { syncJobBuilding } from "./jobSync";
+import { IN_ID_LIST } from "./sqlFragments";
 
 async function getLabelsByJobId(connection, jobIds) {
   const rows = await connection.getAll(
@@ -17,7 +18,7 @@ async function getLabelsByJobId(connection, jobIds) {
      LEFT JOIN buildings ON buildings.id = jobs.building_id
      LEFT JOIN job_points AS first_point
        ON first_point.id = (SELECT id FROM job_points WHERE job_id = jobs.id ORDER BY sort_index LIMIT 1)
-     WHERE jobs.id IN (SELECT value FROM json_each(?))`,
+     WHERE jobs.id ${IN_ID_LIST}`,
     [jobIds],
   );
   return new Map(rows.map((row) => [row.id, row]));
@@ -26,7 +27,7 @@ async function getLabelsByJobId(connection, jobIds) {
 async function getPointGroupsByJobId(connection, jobIds) {
   const rows = await connection.getAll(
     `SELECT job_id, status, result, is_incomplete, count(*) AS point_count
-     FROM job_points WHERE job_id IN (SELECT value FROM json_each(?))
+     FROM job_points WHERE job_id ${IN_ID_LIST}
      GROUP BY job_id, status, result, is_incomplete`,
     [jobIds],
   );

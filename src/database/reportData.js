@@ -4,9 +4,8 @@ import { groupItems } from "../utils/collections";
 import { listJobPoints, listJobTemplates } from "./jobPoints";
 import { getJob } from "./jobs";
 import { listSignatures } from "./signatures";
+import { ATTEMPT_IDS, JOB_POINT_IDS } from "./sqlFragments";
 
-const JOB_POINT_IDS = "SELECT id FROM job_points WHERE job_id = ?";
-const ATTEMPT_IDS = `SELECT id FROM attempts WHERE job_point_id IN (${JOB_POINT_IDS})`;
 const MANUAL_RECORDING_IDS = `SELECT id FROM recordings WHERE source = 'manual' AND attempt_id IN (${ATTEMPT_IDS})`;
 
 const ATTEMPTS_QUERY = `SELECT * FROM attempts WHERE job_point_id IN (${JOB_POINT_IDS}) AND evaluation IS NOT NULL

@@ -2,6 +2,7 @@ import { getSubtreeRows, isPoint } from "../domain/structureTree";
 import { archiveRecords, purgeArchivedRecords } from "./archivedRecords";
 import { deleteJob } from "./jobs";
 import { syncOpenJobs } from "./jobSync";
+import { HAS_ATTEMPT, HAS_PHOTO_OR_NOTE, IN_ID_LIST } from "./sqlFragments";
 import { listStructureRows } from "./structure";
 
 /** Counts the `pointIds` for which a job has recorded data, and those that a job has yet to measure. */
@@ -10,11 +11,8 @@ export function countPointUsage(connection, pointIds) {
     `SELECT COUNT(DISTINCT point_id) FILTER (WHERE has_data) AS recorded_count,
        COUNT(DISTINCT point_id) FILTER (WHERE NOT has_data) AS pending_count
      FROM (
-       SELECT point_id, status != 'pending'
-         OR EXISTS (SELECT 1 FROM attempts WHERE job_point_id = job_points.id)
-         OR EXISTS (SELECT 1 FROM photos WHERE job_point_id = job_points.id)
-         OR EXISTS (SELECT 1 FROM notes WHERE job_point_id = job_points.id) AS has_data
-       FROM job_points WHERE point_id IN (SELECT value FROM json_each(?)))`,
+       SELECT point_id, status != 'pending' OR ${HAS_ATTEMPT} OR ${HAS_PHOTO_OR_NOTE} AS has_data
+       FROM job_points WHERE point_id ${IN_ID_LIST})`,
     [pointIds],
   );
 }
