@@ -5,7 +5,7 @@ import { APPLICATION_ID } from "./format";
 // The layout of the header is given in https://www.sqlite.org/fileformat.html.
 const HEADER_BYTE_COUNT = 100;
 const HEADER_PREFIX = "SQLite format 3\0";
-const OFFSETS = { pageSize: 16, pageCount: 28, userVersion: 60, applicationId: 68 };
+const BYTE_OFFSETS = { pageSize: 16, pageCount: 28, userVersion: 60, applicationId: 68 };
 
 /** Throws unless the file at `path` starts like a complete backup file that this version can read. */
 export async function checkFileHeader(fileStorage, path) {
@@ -21,9 +21,9 @@ export async function checkFileHeader(fileStorage, path) {
   }
 
   const view = new DataView(header.buffer, header.byteOffset);
-  const applicationId = view.getUint32(OFFSETS.applicationId);
-  const userVersion = view.getUint32(OFFSETS.userVersion);
-  const expectedByteCount = view.getUint16(OFFSETS.pageSize) * view.getUint32(OFFSETS.pageCount);
+  const applicationId = view.getUint32(BYTE_OFFSETS.applicationId);
+  const userVersion = view.getUint32(BYTE_OFFSETS.userVersion);
+  const expectedByteCount = view.getUint16(BYTE_OFFSETS.pageSize) * view.getUint32(BYTE_OFFSETS.pageCount);
   if (applicationId !== APPLICATION_ID) {
     throw createBackupError("notGaugebook", `Unknown application_id: ${applicationId}`);
   }

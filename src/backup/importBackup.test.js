@@ -1,7 +1,7 @@
 import { createFilledEnvironment, exportFile, getInstallationState, importFile } from "../../test/support/backupTools";
 import { createTestEnvironment } from "../../test/support/createTestEnvironment";
 import { withWriteFaults } from "../../test/support/withWriteFaults";
-import { reopenJob } from "../database/jobLifeCycle";
+import { reopenJob } from "../database/jobs";
 import { openAppDatabase } from "../database/openAppDatabase";
 import { getSettings, updateSettings } from "../database/settings";
 import { CancellationError } from "../utils/cancellation";

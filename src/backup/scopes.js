@@ -12,9 +12,9 @@ const PAGE_SIZE = 1000;
 
 const createFilter = (condition, ...parameters) => ({ condition, parameters });
 
-function getPlanningFilters({ customerId, buildingId, includesArchived }) {
+function getPlanningFilters({ customerId, buildingId, includeArchived }) {
   const customerIds = "(?, (SELECT customer_id FROM buildings WHERE id = ?))";
-  const structureFilter = createFilter("building_id = ? AND (? OR is_archived = 0)", buildingId, includesArchived);
+  const structureFilter = createFilter("building_id = ? AND (? OR is_archived = 0)", buildingId, includeArchived);
   return {
     customers: createFilter(`id IN ${customerIds}`, customerId, buildingId),
     contact_persons: createFilter(`customer_id IN ${customerIds}`, customerId, buildingId),
@@ -37,13 +37,13 @@ export async function resolveScope(connection, { jobId, buildingId }) {
     const job = await getJobRow(connection, jobId);
     const templateKeys = "SELECT template_id, template_version FROM job_points WHERE job_id = ?";
     const filters = {
-      ...getPlanningFilters({ ...job, includesArchived: true }),
+      ...getPlanningFilters({ ...job, includeArchived: true }),
       procedure_templates: createFilter(`(id, version) IN (${templateKeys})`, jobId),
     };
     return { jobIds: [jobId], filters };
   }
   if (buildingId) {
-    return { jobIds: [], filters: getPlanningFilters({ buildingId, includesArchived: false }) };
+    return { jobIds: [], filters: getPlanningFilters({ buildingId, includeArchived: false }) };
   }
   const filters = Object.fromEntries([...PLANNING_TABLES, ...ADDITIVE_TABLES].map((name) => [name, ALL_ROWS]));
   return { jobIds: await listJobIds(connection), filters };

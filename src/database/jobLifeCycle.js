@@ -88,7 +88,7 @@ export async function markJobFinished(connection, jobId, { finishedAt, reportNum
 }
 
 /** Returns a finished job to in_progress with the next revision number. An unfinished job is left as it is. */
-export async function reopenJob(connection, jobId) {
+export async function markJobReopened(connection, jobId) {
   const job = await getJobRow(connection, jobId);
   if (!isJobFinished(job)) {
     return;

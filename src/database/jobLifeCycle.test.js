@@ -2,11 +2,11 @@ import { finishSampleJob } from "../../dev/sampleData/finishSampleJob";
 import { createSamplePlannedJob } from "../../dev/sampleData/sampleJobs";
 import { createJobFixtures } from "../../test/support/jobFixtures";
 import { listAttempts, redoJobPoint, startAttempt } from "./attempts";
-import { markJobFinished, reopenJob } from "./jobLifeCycle";
+import { markJobFinished } from "./jobLifeCycle";
 import { addPointToJob } from "./jobPointAddition";
 import { setCurrentJobPoint } from "./jobPoints";
 import { restoreSkippedJobPoints } from "./jobPointSkipping";
-import { getJob } from "./jobs";
+import { getJob, reopenJob } from "./jobs";
 import { getNote, saveNote } from "./notes";
 import { listSignatures } from "./signatures";
 
@@ -117,6 +117,14 @@ describe("reopenJob", () => {
     await fixtures.write(reopenJob, jobId);
 
     expect(await fixtures.services.fileStorage.getSize(pdfPath)).toBeNull();
+  });
+
+  test("deletes the signatures", async () => {
+    const { jobId } = await fixtures.createFinishedJob();
+
+    await fixtures.write(reopenJob, jobId);
+
+    expect(await fixtures.read(listSignatures, jobId)).toEqual([]);
   });
 
   test("deletes the signature files", async () => {

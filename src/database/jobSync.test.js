@@ -6,7 +6,7 @@ import { saveBuilding } from "./buildings";
 import { addPointToJob } from "./jobPointAddition";
 import { getJobPoint, listJobPoints } from "./jobPoints";
 import { restoreSkippedJobPoints, skipJobPoints } from "./jobPointSkipping";
-import { getJob, startJobRevision } from "./jobs";
+import { getJob, reopenJob } from "./jobs";
 import { saveNote } from "./notes";
 import { listSignatures } from "./signatures";
 import { deleteItem } from "./structureDeletion";
@@ -107,7 +107,7 @@ test("a reopened job's skipped point takes an edit made while the job was finish
   job = await fixtures.createFinishedJob({ lockedUnits: ["Flat 1"] });
   await fixtures.write(updatePoint, getPoint(0), POINT_EDIT);
 
-  await fixtures.write(startJobRevision, job.jobId);
+  await fixtures.write(reopenJob, job.jobId);
 
   expect(await fixtures.read(getJobPoint, job.jobPoints[0].id)).toMatchObject(POINT_EDIT);
 });

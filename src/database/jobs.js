@@ -4,7 +4,7 @@ import { countOutcomes } from "../domain/outcomes";
 import { groupItems } from "../utils/collections";
 import { purgeArchivedRecords } from "./archivedRecords";
 import { getTimestamp } from "./getTimestamp";
-import { beginJobEdit, getJobRow, reopenJob } from "./jobLifeCycle";
+import { beginJobEdit, getJobRow, markJobReopened } from "./jobLifeCycle";
 import { refreshJobSearchText } from "./jobSearchText";
 import { syncJobBuilding } from "./jobSync";
 import { IN_ID_LIST } from "./sqlFragments";
@@ -55,8 +55,8 @@ export async function getJob(connection, jobId) {
 }
 
 /** Reopens a finished job and applies the edits to its building that it did not follow while it was finished. */
-export async function startJobRevision(connection, jobId) {
-  await reopenJob(connection, jobId);
+export async function reopenJob(connection, jobId) {
+  await markJobReopened(connection, jobId);
   await syncJobBuilding(connection, jobId);
 }
 

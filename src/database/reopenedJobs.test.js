@@ -3,7 +3,7 @@ import { createSampleCustomer } from "../../dev/sampleData/sampleBuildings";
 import { transferData } from "../../test/support/backupTools";
 import { createJobFixtures } from "../../test/support/jobFixtures";
 import { saveBuilding } from "./buildings";
-import { getJob, startJobRevision } from "./jobs";
+import { getJob, reopenJob } from "./jobs";
 import { deleteItem } from "./structureDeletion";
 import { renameNode } from "./structureEdits";
 
@@ -23,7 +23,7 @@ describe("a job that is reopened after its building changed owner", () => {
     signedJob = await fixtures.read(getJob, job.jobId);
     newOwnerId = await fixtures.write(createSampleCustomer, { name: "Elbe Immobilien" });
     await editBuilding(newOwnerId, "Lindenallee 14");
-    await fixtures.write(startJobRevision, job.jobId);
+    await fixtures.write(reopenJob, job.jobId);
   });
 
   test("keeps the customer for whom it was signed", async () => {

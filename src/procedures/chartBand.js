@@ -1,7 +1,7 @@
 import { createLimit } from "../domain/limits";
 import { describeCriterionPhrase } from "./describeLimit";
 import { describeLimitBand } from "./describeStep";
-import { checkStartPressure, findStepCriterion, getLimitBand } from "./stepLimits";
+import { findStartPressureViolation, findStepCriterion, getLimitBand } from "./stepLimits";
 
 function createDropBand({ max: allowedDrop, unit, decimalCount }, initialValue) {
   // The drop is tested as displayed, so it fails only from half a unit of its last digit above `allowedDrop`.
@@ -15,7 +15,7 @@ function createDropBand({ max: allowedDrop, unit, decimalCount }, initialValue) 
  */
 export function getChartBand({ procedure, stepId, channelId, initialValue }, localizer) {
   const dropCriterion = findStepCriterion(procedure, stepId, "drop");
-  if (dropCriterion?.limit && initialValue !== null && !checkStartPressure(procedure, stepId, initialValue)) {
+  if (dropCriterion?.limit && initialValue !== null && !findStartPressureViolation(procedure, stepId, initialValue)) {
     return {
       limit: createDropBand(dropCriterion.limit, initialValue),
       limitLabel: describeCriterionPhrase(dropCriterion, localizer),

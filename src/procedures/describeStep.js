@@ -27,7 +27,7 @@ export function describeManualReading({ channel, role, offsetMs }, localizer) {
   });
 }
 
-/** Describes a result of `checkStartPressure`. */
+/** Describes a result of `findStartPressureViolation`. */
 export function describeStartPressure({ value, limit }, localizer) {
   return localizer.t("results:startPressure", {
     value: localizer.formatMeasurement(value, limit),

@@ -3,7 +3,7 @@ import { createLimit } from "../domain/limits";
 import { createLocalizer } from "../locales/localizer";
 import { describeFigure, describeLimitStatus, describeManualReading, describeStartPressure } from "./describeStep";
 import { getManualReadings } from "./manualReadings";
-import { checkStartPressure } from "./stepLimits";
+import { findStartPressureViolation } from "./stepLimits";
 
 const localizer = createLocalizer({ locale: "en-GB" });
 
@@ -35,7 +35,7 @@ test("a manual reading names its time", () => {
 });
 
 test("a wrong start pressure names the required one", () => {
-  const violation = checkStartPressure(createProcedure("gas-tightness"), "test", 12);
+  const violation = findStartPressureViolation(createProcedure("gas-tightness"), "test", 12);
 
   expect(describeStartPressure(violation, localizer)).toBe(
     "The pressure is 12.0 hPa. At least 150.0 hPa is required. A test that starts now cannot pass.",

@@ -29,13 +29,13 @@ function findShortStabilisations(procedure, recordings) {
 
 /** A run that no criterion reads is still a prescribed step, so stopping it early must not be a way to omit it. */
 function findShortRuns(procedure, recordings) {
-  const isCutShort = (step) =>
+  const isStoppedEarly = (step) =>
     recordings.some(
       ({ stepId, samples }) => stepId === step.id && (samples.at(-1)?.offsetMs ?? 0) < step.durationSec * 1000,
     );
   return procedure.steps
     .filter((step) => step.kind === "timed_log" && !step.isStabilisation)
-    .filter((step) => getStepSources(procedure, step.id).length === 0 && isCutShort(step))
+    .filter((step) => getStepSources(procedure, step.id).length === 0 && isStoppedEarly(step))
     .map((step) => ({ kind: "shortRun", status: "incomplete", label: step.title }));
 }
 

@@ -32,7 +32,7 @@ export function findStepCriterion(procedure, stepId, statistic) {
 }
 
 /** Returns `{ value, limit }` if a pressure hold that starts at `value` cannot pass, otherwise null. */
-export function checkStartPressure(procedure, stepId, value) {
+export function findStartPressureViolation(procedure, stepId, value) {
   const limit = findStepCriterion(procedure, stepId, "initialValue")?.limit;
   return limit && !isWithinLimit(value, limit) ? { value, limit } : null;
 }

@@ -1,5 +1,5 @@
 import { createProcedure } from "../../test/support/procedureAttempts";
-import { checkStartPressure, getLimitBand, getMaxSensorIntervalMs } from "./stepLimits";
+import { findStartPressureViolation, getLimitBand, getMaxSensorIntervalMs } from "./stepLimits";
 
 describe("getLimitBand", () => {
   test.each([
@@ -22,19 +22,19 @@ describe("getLimitBand", () => {
   });
 });
 
-describe("checkStartPressure", () => {
+describe("findStartPressureViolation", () => {
   const procedure = createProcedure("underfloor-leak");
 
   test.each([3.995, 6])("accepts %d bar", (value) => {
-    expect(checkStartPressure(procedure, "test", value)).toBeNull();
+    expect(findStartPressureViolation(procedure, "test", value)).toBeNull();
   });
 
   test.each([0, 3.99, 6.01])("reports %d bar", (value) => {
-    expect(checkStartPressure(procedure, "test", value)).toMatchObject({ value, limit: { min: 4, max: 6 } });
+    expect(findStartPressureViolation(procedure, "test", value)).toMatchObject({ value, limit: { min: 4, max: 6 } });
   });
 
   test("accepts any value in a step that is not a pressure hold", () => {
-    expect(checkStartPressure(createProcedure("hot-tap"), "run", 20)).toBeNull();
+    expect(findStartPressureViolation(createProcedure("hot-tap"), "run", 20)).toBeNull();
   });
 });
 

@@ -1,4 +1,4 @@
-import { createFigureTracker } from "../procedures/figureTracker";
+import { createFigureTracker } from "../procedures/createFigureTracker";
 import { getChannel } from "../procedures/templates";
 import { createChannelLog } from "./createChannelLog";
 import { createRunClock } from "./createRunClock";

@@ -35,7 +35,7 @@ export function createDeviceSession({ client, profile, target, emit }) {
     await requestInterval(intervalMs);
     const { model, serialNumber } = await readDeviceInformation(client);
     await watchBattery(client, context.onBattery, profile.batteryCharacteristic);
-    client.requireOpen();
+    client.assertOpen();
     return {
       ...device,
       channels,

@@ -26,16 +26,16 @@ export function createGattClient(manager, deviceId, onDisconnect) {
   // The library rejects when the device is already disconnected.
   const cancelConnection = () => manager.cancelDeviceConnection(deviceId).catch(() => {});
 
-  function requireOpen() {
+  function assertOpen() {
     if (closePromise) {
       throw new SensorError(`The connection to device ${deviceId} is closed`, { reason: "failed" });
     }
   }
 
   async function runOperation(operation) {
-    requireOpen();
+    assertOpen();
     const result = await operation();
-    requireOpen();
+    assertOpen();
     return result;
   }
 
@@ -72,7 +72,7 @@ export function createGattClient(manager, deviceId, onDisconnect) {
   }
 
   async function open(options) {
-    requireOpen();
+    assertOpen();
     const connectPromise = connectWithRetry(options, GATT_ERROR_RETRY_COUNT);
     // On Android connectToDevice awaits another call first, so a connection can still open after an early cancellation.
     cleanupFunctions.push(() => Promise.allSettled([cancelConnection(), connectPromise]).then(cancelConnection));
@@ -92,7 +92,7 @@ export function createGattClient(manager, deviceId, onDisconnect) {
   }
 
   function monitor({ serviceUuid, uuid }, onValue) {
-    requireOpen();
+    assertOpen();
     if (!getProperties({ serviceUuid, uuid })?.canNotify) {
       throw new SensorError(`Device ${deviceId} does not notify characteristic ${uuid}`, { reason: "incompatible" });
     }
@@ -111,7 +111,7 @@ export function createGattClient(manager, deviceId, onDisconnect) {
 
   /** Runs `task` every `intervalMs`, one run at a time. Repeated failures end in the reading timeout. */
   function poll(task, intervalMs) {
-    requireOpen();
+    assertOpen();
     let isRunning = false;
     const intervalId = setInterval(async () => {
       if (!isRunning) {
@@ -140,7 +140,7 @@ export function createGattClient(manager, deviceId, onDisconnect) {
   return {
     open,
     close,
-    requireOpen,
+    assertOpen,
     reportDisconnect,
     getProperties,
     read,

@@ -27,13 +27,13 @@ function mergePacket(previous, { localName, name, manufacturerData, serviceUUIDs
 
 /** Scans without a service filter, because several instruments advertise no service. */
 export function createScanner({ adapter, emit }) {
-  let startTimes = [];
+  let startTimesMs = [];
   let currentScanId = 0;
   let isScanning = false;
 
   async function waitForStartQuota() {
-    const delayMs = startTimes[0] + START_WINDOW_MS - performance.now();
-    if (Platform.OS === "android" && startTimes.length === MAX_START_COUNT && delayMs > 0) {
+    const delayMs = startTimesMs[0] + START_WINDOW_MS - performance.now();
+    if (Platform.OS === "android" && startTimesMs.length === MAX_START_COUNT && delayMs > 0) {
       await waitForDelay(delayMs);
     }
   }
@@ -64,7 +64,7 @@ export function createScanner({ adapter, emit }) {
       await waitForStartQuota();
       if (scanId === currentScanId) {
         isScanning = true;
-        startTimes = [...startTimes, performance.now()].slice(-MAX_START_COUNT);
+        startTimesMs = [...startTimesMs, performance.now()].slice(-MAX_START_COUNT);
         await adapter.getManager().startDeviceScan([], SCAN_OPTIONS, createScanListener());
       }
     } catch (error) {

@@ -7,11 +7,11 @@ export const SCAN_DURATION_MS = 15_000;
 
 export const INITIAL_SCAN_STATE = { scanStatus: "idle", scanStartedAt: null, nearbyDevices: [] };
 
-// The lowest RSSI in dBm of signal levels 2, 3 and 4.
-const SIGNAL_THRESHOLDS = [-88, -77, -65];
+// The lowest RSSI of signal levels 2, 3 and 4.
+const SIGNAL_THRESHOLDS_DBM = [-88, -77, -65];
 
 function getSignalLevel(rssi) {
-  return 1 + SIGNAL_THRESHOLDS.filter((threshold) => rssi >= threshold).length;
+  return 1 + SIGNAL_THRESHOLDS_DBM.filter((threshold) => rssi >= threshold).length;
 }
 
 /** Maintains the scan in the sensor store. `nearbyDevices` keeps the order of discovery, so that no row moves. */

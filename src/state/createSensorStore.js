@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import { saveSensorDevice } from "../database/sensorDevices";
-import { createSensorConnection, DISCONNECTED_STATE } from "../recording/sensorConnection";
+import { createSensorConnection, DISCONNECTED_STATE } from "../recording/createSensorConnection";
 import { createLiveReadings } from "./createLiveReadings";
 import { createSensorScan, INITIAL_SCAN_STATE } from "./createSensorScan";
 

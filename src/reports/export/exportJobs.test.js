@@ -1,8 +1,8 @@
 import { createFinishedQuickJob, createFinishedQuickJobs } from "../../../dev/sampleData/sampleArchive";
 import { createTestEnvironment } from "../../../test/support/createTestEnvironment";
 import { exportZipEntries, listExportRuns, runExport } from "../../../test/support/runExport";
-import { getJobRow, reopenJob } from "../../database/jobLifeCycle";
-import { deleteJob } from "../../database/jobs";
+import { getJobRow } from "../../database/jobLifeCycle";
+import { deleteJob, reopenJob } from "../../database/jobs";
 import { CancellationError } from "../../utils/cancellation";
 
 let environment;

@@ -31,11 +31,11 @@ function describeCustomer({ name, company, street, postcode, city, country }) {
 }
 
 function describeMeasurementDates(points, { t, formatDate }) {
-  const startTimes = points.flatMap((point) => point.attempts.map((attempt) => attempt.startedAt)).sort();
-  if (startTimes.length === 0) {
+  const startTimestamps = points.flatMap((point) => point.attempts.map((attempt) => attempt.startedAt)).sort();
+  if (startTimestamps.length === 0) {
     return null;
   }
-  const [firstDate, lastDate] = [startTimes[0], startTimes.at(-1)].map((time) => formatDate(time, "medium"));
+  const [firstDate, lastDate] = [startTimestamps[0], startTimestamps.at(-1)].map((time) => formatDate(time, "medium"));
   return t(firstDate === lastDate ? "report:measuredOn" : "report:measuredBetween", { firstDate, lastDate });
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useDialogs } from "../../components/dialogs/useDialogs";
 import { createFollowUpJob } from "../../database/jobCreation";
-import { attachCustomer, deleteJob, startJobRevision } from "../../database/jobs";
+import { attachCustomer, deleteJob, reopenJob } from "../../database/jobs";
 import { isJobFinished } from "../../domain/jobStatus";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { useAppContext } from "../../state/AppContext";
@@ -31,7 +31,7 @@ export function useJobActions(job) {
       confirmLabel: t("jobs:reopen.confirm"),
     });
     if (isConfirmed) {
-      await database.write((connection) => startJobRevision(connection, job.id));
+      await database.write((connection) => reopenJob(connection, job.id));
       navigation.popTo("JobOverview", { jobId: job.id });
     }
   }

@@ -60,14 +60,14 @@ function decodeReadings(characteristicUuid, bytes) {
 }
 
 /** Two consecutive intervals are required, because a single one can be shortened by a delayed notification. */
-function hasStandardInterval([firstTime, secondTime, thirdTime]) {
-  const intervals = [secondTime - firstTime, thirdTime - secondTime];
-  return intervals.every((intervalMs) => Math.abs(intervalMs - STANDARD_INTERVAL_MS) <= INTERVAL_TOLERANCE_MS);
+function hasStandardInterval([firstTimeMs, secondTimeMs, thirdTimeMs]) {
+  const intervalsMs = [secondTimeMs - firstTimeMs, thirdTimeMs - secondTimeMs];
+  return intervalsMs.every((intervalMs) => Math.abs(intervalMs - STANDARD_INTERVAL_MS) <= INTERVAL_TOLERANCE_MS);
 }
 
 async function startReadings(client, { previousIntervalMs, onReadings, onBattery, onInterval }) {
   let lastSequenceNumber = null;
-  let frameTimes = [];
+  let frameTimesMs = [];
 
   client.monitor(DATA, (bytes) => {
     const frame = decodeFrame(bytes);
@@ -75,8 +75,8 @@ async function startReadings(client, { previousIntervalMs, onReadings, onBattery
       return;
     }
     lastSequenceNumber = frame.sequenceNumber;
-    frameTimes = [...frameTimes.slice(-2), performance.now()];
-    if (frameTimes.length === 3 && hasStandardInterval(frameTimes)) {
+    frameTimesMs = [...frameTimesMs.slice(-2), performance.now()];
+    if (frameTimesMs.length === 3 && hasStandardInterval(frameTimesMs)) {
       onInterval(STANDARD_INTERVAL_MS);
     }
     onBattery(estimateBattery(frame));

@@ -1,10 +1,10 @@
-import { checkStartPressure } from "../../procedures/stepLimits";
+import { findStartPressureViolation } from "../../procedures/stepLimits";
 import { hasOwnLimits } from "../../procedures/templates";
 
 /** Calls `startRun`, or prompts first if a pressure hold that starts at `value` cannot pass. */
 export async function startAtPressure({ getState, setState }, value, startRun) {
   const { procedure, step } = getState();
-  const violation = checkStartPressure(procedure, step.id, value);
+  const violation = findStartPressureViolation(procedure, step.id, value);
   if (violation) {
     setState({ prompt: { kind: "startPressure", violation, proceed: startRun } });
   } else {

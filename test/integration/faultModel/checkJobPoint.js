@@ -6,7 +6,7 @@ function checkAttempt(attempt, row, recordings) {
   }
   expect(recordings.filter(({ min, max }) => min !== attempt.value || max !== attempt.value)).toEqual([]);
 
-  const canPass = attempt.isCompleted && !attempt.isFailing && !attempt.isCutShort;
+  const canPass = attempt.isCompleted && !attempt.isFailing && !attempt.isStoppedEarly;
   const allowedResults = ["none", canPass && "pass", attempt.isFailing && "fail"];
   expect(allowedResults).toContain(row?.evaluation?.result ?? "none");
 }

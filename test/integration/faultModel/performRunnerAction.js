@@ -61,7 +61,7 @@ async function continueManualInput({ runner: { store, attempt }, countEvent }) {
     const remainingCharacters = Array.from(String(attempt.value).slice(manualText.length));
     remainingCharacters.forEach((character) => actions.pressKey(character === "." ? "separator" : character, "."));
     await actions.submitManualValue("en-GB");
-    attempt.sampleCounts[step.id] = (attempt.sampleCounts[step.id] ?? 0) + (isAwaitingConsent(store, step) ? 0 : 1);
+    attempt.sampleCounts[step.id] = (attempt.sampleCounts[step.id] ?? 0) + (hasOpenPrompt(store, step) ? 0 : 1);
     countEvent("manualValue");
   } else if (isRunOpen(state)) {
     await jest.advanceTimersByTimeAsync((step.durationSec * 1000) / 2);
@@ -70,7 +70,7 @@ async function continueManualInput({ runner: { store, attempt }, countEvent }) {
   }
 }
 
-function isAwaitingConsent(store, submittedStep) {
+function hasOpenPrompt(store, submittedStep) {
   const { prompt, step } = store.getState();
   return prompt !== null && step.id === submittedStep.id;
 }

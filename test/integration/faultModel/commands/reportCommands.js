@@ -1,5 +1,5 @@
 import { createSampleSignature } from "../../../../dev/sampleData/finishSampleJob";
-import { startJobRevision } from "../../../../src/database/jobs";
+import { reopenJob } from "../../../../src/database/jobs";
 import { finishJob, regenerateReport } from "../../../../src/reports/finishJob";
 import { storeSignatures } from "../../../../src/reports/signatureFiles";
 import { saveLetterhead } from "../../../../src/state/letterhead";
@@ -54,7 +54,7 @@ export const REPORT_COMMANDS = {
     weight: 2,
     listTargets: listFinishedJobs,
     async run(model, phone, { target: job }) {
-      await phone.write(startJobRevision, job.id);
+      await phone.write(reopenJob, job.id);
       Object.assign(job, { report: null, signerName: null, revision: job.revision + 1 });
     },
   }),

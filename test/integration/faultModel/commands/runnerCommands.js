@@ -32,13 +32,13 @@ export async function followRunner(phone, point, variantIndex, shouldPause = () 
 async function stopRun({ runner: { store, attempt, procedureCase }, countEvent }) {
   const state = store.getState();
   const { actions, recorder } = state;
-  const isCutShort = !isSensorRunOpen(state) || recorder.getState().remainingSec >= MIN_OMITTED_SEC;
+  const isStoppedEarly = !isSensorRunOpen(state) || recorder.getState().remainingSec >= MIN_OMITTED_SEC;
   actions.dismissPrompt();
   await (isSensorRunOpen(state) ? actions.requestSensorStop() : actions.requestManualStop());
   await actions.acceptPrompt();
   // A run whose final write failed is interrupted after a restart, and can then be resumed.
   if (recorder?.getState().status !== "saveFailed") {
-    attempt.isCutShort ||= isCutShort && !procedureCase.canPassWhenPartial;
+    attempt.isStoppedEarly ||= isStoppedEarly && !procedureCase.canPassWhenPartial;
     countEvent("stoppedRun");
   }
 }

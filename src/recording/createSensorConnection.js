@@ -7,7 +7,7 @@ import {
 } from "../database/sensorDevices";
 import { RECONNECT_TIMEOUT_MS } from "../domain/readingTimeout";
 import { createTimer } from "../utils/timers";
-import { createSensorLink } from "./sensorLink";
+import { createSensorLink } from "./createSensorLink";
 
 const RETRY_DELAY_MS = 1000;
 
@@ -40,7 +40,7 @@ export function createSensorConnection({ sensorService, database, store, liveRea
   let isRetrying = false;
 
   // The stored device only serves later connections, so a full disk must not end the current one.
-  const writeOptionally = (operation) => database.write(operation, { isSilent: true }).catch(() => {});
+  const writeIgnoringErrors = (operation) => database.write(operation, { isSilent: true }).catch(() => {});
   const hasStatus = (...statuses) => statuses.includes(getState().connectionStatus);
 
   function stopRetrying() {
@@ -101,7 +101,7 @@ export function createSensorConnection({ sensorService, database, store, liveRea
     if (hasStatus("connecting")) {
       markConnected();
     }
-    return writeOptionally((connection) => saveLastSensorDevice(connection, device));
+    return writeIgnoringErrors((connection) => saveLastSensorDevice(connection, device));
   }
 
   function handleFailure(error) {
@@ -124,7 +124,7 @@ export function createSensorConnection({ sensorService, database, store, liveRea
     const device = { ...getState().device, ...changes };
     setState({ device });
     if ("battery" in changes) {
-      writeOptionally((connection) => updateSensorBattery(connection, device.id, device.battery));
+      writeIgnoringErrors((connection) => updateSensorBattery(connection, device.id, device.battery));
     }
   }
 
@@ -172,7 +172,7 @@ export function createSensorConnection({ sensorService, database, store, liveRea
   async function disconnect() {
     closeConnection();
     // The write is queued first, so that a subscriber that reacts with reconnectLastDevice finds no device.
-    const write = writeOptionally(clearLastSensorDevice);
+    const write = writeIgnoringErrors(clearLastSensorDevice);
     setState(DISCONNECTED_STATE);
     await write;
   }

@@ -1,5 +1,5 @@
 import { createProcedure, createSamples } from "../../test/support/procedureAttempts";
-import { createFigureTracker } from "./figureTracker";
+import { createFigureTracker } from "./createFigureTracker";
 
 function calculateFigure({ templateId, stepId, samplesByChannelId, recordings }) {
   const tracker = createFigureTracker({ procedure: createProcedure(templateId), stepId, recordings });
