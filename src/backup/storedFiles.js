@@ -7,13 +7,11 @@ export async function storeFile(target, fileStorage, { path, byteCount }) {
   const reader = await fileStorage.openReader(path);
   try {
     let byteOffset = 0;
-    for (
-      let bytes = await reader.read(CHUNK_BYTE_COUNT);
-      bytes.length > 0;
-      bytes = await reader.read(CHUNK_BYTE_COUNT)
-    ) {
+    let bytes = await reader.read(CHUNK_BYTE_COUNT);
+    while (bytes.length > 0) {
       await target.insertRow("backup_file_chunks", { path, byteOffset, bytes });
       byteOffset += bytes.length;
+      bytes = await reader.read(CHUNK_BYTE_COUNT);
     }
   } finally {
     await reader.close();

@@ -35,7 +35,7 @@ export async function getAttemptProgress(connection, jobPointId) {
   };
 }
 
-/** Tells whether `jobPoint` is in another location than the point of the job's most recent attempt. */
+/** Tells whether a job point is in another location than the point of the job's most recent attempt. */
 export async function isLocationChange(connection, { jobId, locationPath }) {
   const previousPoint = await connection.getFirst(
     `SELECT location_path FROM job_points JOIN attempts ON attempts.job_point_id = job_points.id

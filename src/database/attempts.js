@@ -13,7 +13,7 @@ export function listAttempts(connection, jobPointId) {
 }
 
 /** Returns the unfinished attempt of a job point, or null. */
-export function getOpenAttempt(connection, jobPointId) {
+function getOpenAttempt(connection, jobPointId) {
   return connection.getFirst("SELECT * FROM attempts WHERE job_point_id = ? AND finished_at IS NULL", [jobPointId]);
 }
 

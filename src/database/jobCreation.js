@@ -11,7 +11,9 @@ import { addRecentTemplate, getSettings, updateSettings } from "./settings";
 /** Inserts a draft for the remembered technician. */
 async function insertJob(connection, fields, pointCopies) {
   if (pointCopies.length === 0) {
-    throw new UserFacingError("Cannot create a job without points", { messageKey: "jobs:errors.noPoints" });
+    throw new UserFacingError(`Cannot create a job without points, buildingId: ${fields.buildingId}`, {
+      messageKey: "jobs:errors.noPoints",
+    });
   }
   const { technicianName } = await getSettings(connection);
   const jobId = connection.createId();

@@ -100,7 +100,7 @@ function listUnsignedJobs(connection, buildingId) {
 /**
  * Applies the building's current state to its unsigned jobs. Points without an attempt take the edits, and leave the
  * job if their point is in the Set `deletedPointIds`, unless they have a skip reason, a photo or a note. A later sync
- * never removes them, because the runner may have one open. Measured points keep their copy.
+ * never removes those that stay, because the runner may have one open. Measured points keep their copy.
  */
 export async function syncOpenJobs(connection, buildingId, deletedPointIds) {
   for (const job of await listUnsignedJobs(connection, buildingId)) {

@@ -1,4 +1,4 @@
-/** Whether a recording is complete with one manual value. Even in a timed run, it has no course to draw as a chart. */
+/** Tells whether a recording is complete with one manual value, so that it has no series to chart. */
 export function isSingleManualValue({ source, isPartial, statistics }) {
   return source === "manual" && !isPartial && statistics?.sampleCount === 1;
 }

@@ -1,7 +1,7 @@
 import { UserFacingError } from "./UserFacingError";
 
 const MAX_POINT_COUNT = 5000;
-// Leaves room for a floor, a unit and a room for each point.
+// Allows a floor, a unit and a room for each point.
 const MAX_NODE_COUNT = 3 * MAX_POINT_COUNT;
 
 function countNodes({ section, floor, unit, room }) {

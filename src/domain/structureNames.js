@@ -11,13 +11,13 @@ function getOrdinalSuffix(number) {
 }
 
 /** Returns the last number in `name`, or null. */
-export function getNameNumber(name) {
+function getNameNumber(name) {
   const digits = LAST_NUMBER_PATTERN.exec(name)?.[1];
   return digits && digits.length <= MAX_DIGIT_COUNT ? Number(digits) : null;
 }
 
 /** Replaces the last number in `name`. Leading zeros are kept, and an English ordinal suffix is adapted. */
-export function replaceNameNumber(name, number) {
+function replaceNameNumber(name, number) {
   return name.replace(LAST_NUMBER_PATTERN, (_, digits, suffix) => {
     const numberText = String(number).padStart(digits.length, "0");
     return suffix ? numberText + getOrdinalSuffix(number) : numberText;

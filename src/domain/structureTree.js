@@ -41,8 +41,9 @@ export function flattenStructure(structure) {
 
   function appendSubtree(item, locationPath) {
     const row = { ...item, depth: locationPath.length, locationPath, descendantCount: 0, pointCount: 1 };
-    const firstDescendantIndex = rows.push(row);
+    rows.push(row);
     if (!isPoint(item)) {
+      const firstDescendantIndex = rows.length;
       const childPath = [...locationPath, { id: item.id, kind: item.kind, name: item.name }];
       const childRows = childrenByParentId.get(item.id).map((child) => appendSubtree(child, childPath));
       row.pointCount = childRows.reduce((sum, childRow) => sum + childRow.pointCount, 0);

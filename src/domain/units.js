@@ -13,18 +13,10 @@ const UNIT_FACTORS = {
 
 export const UNITS = Object.keys(UNIT_FACTORS);
 
-function getUnitFactor(unit) {
+export function convertFromBaseUnit(baseValue, unit) {
   const factor = UNIT_FACTORS[unit];
   if (!factor) {
     throw new Error(`Unknown unit: ${unit}`);
   }
-  return factor;
-}
-
-export function convertFromBaseUnit(baseValue, unit) {
-  return baseValue / getUnitFactor(unit);
-}
-
-export function convertToBaseUnit(value, unit) {
-  return value * getUnitFactor(unit);
+  return baseValue / factor;
 }

@@ -10,11 +10,18 @@ const ROLES_BY_STATISTIC = {
   max: ["max"],
 };
 
+function getReadingOffsetMs(role, offsetSec, durationMs) {
+  if (role === "start") {
+    return 0;
+  }
+  return role === "atOffset" ? offsetSec * 1000 : durationMs;
+}
+
 function getChannelReadings(channel, sources, durationMs) {
   const offsetsByRole = new Map();
   for (const { statistic, offsetSec } of sources) {
     for (const role of ROLES_BY_STATISTIC[statistic]) {
-      offsetsByRole.set(role, { start: 0, atOffset: offsetSec * 1000 }[role] ?? durationMs);
+      offsetsByRole.set(role, getReadingOffsetMs(role, offsetSec, durationMs));
     }
   }
   // A reading at the end is the evidence that a run without criteria, such as a stabilisation, was not cut short.

@@ -52,7 +52,9 @@ export function createBluetoothAdapter({ createBleManager, emit }) {
   async function requireAccess({ canPrompt }) {
     // On Android the manager's state never reports a missing permission.
     if (Platform.OS === "android" && !(await checkAndroidPermissions({ canPrompt }))) {
-      throw new SensorError("The Android Bluetooth permissions are not granted", { reason: "unauthorized" });
+      throw new SensorError(`Missing Bluetooth permission on API level ${Platform.Version}`, {
+        reason: "unauthorized",
+      });
     }
     const bluetoothState = await getBluetoothState();
     if (bluetoothState !== "on") {

@@ -1,4 +1,4 @@
-/** Caches the result of `createValue(key)` for each primitive key. */
+/** Caches the result of `createValue(key)` for each `key`. An object key is compared by identity. */
 export function memoizeByKey(createValue) {
   const values = new Map();
 

@@ -41,10 +41,11 @@ function renderPointCard(point, photoRow, localizer) {
   // The location is repeated, because the heading of the room can be on the previous page.
   const detail = joinParts([procedureTitle !== point.name && procedureTitle, formatLocationPath(point.locationPath)]);
   const heading = renderPointHeading(point, detail);
+  const renderBody = point.resultAttempt ? renderMeasuredPoint : renderSkippedPoint;
   const otherAttempts = point.attempts.filter((attempt) => attempt !== point.resultAttempt);
   const attemptLines = otherAttempts.map((attempt) => renderOtherAttempt(attempt, localizer));
   return markup`<section class="point">
-    ${(point.resultAttempt ? renderMeasuredPoint : renderSkippedPoint)(point, heading, localizer)}
+    ${renderBody(point, heading, localizer)}
     ${attemptLines.length > 0 && markup`<div class="details">${attemptLines}</div>`}
     ${point.noteText && renderNote(point.noteText, localizer)}
     ${photoRow}
