@@ -8,32 +8,32 @@ import { deleteJob } from "./jobs";
 import { countPointUsage, deleteBuilding, deleteItem } from "./structureDeletion";
 import { addPoint } from "./structureEdits";
 
-let buildingId, run, findRow, listNames, listStoredRecords, jobId;
+let buildingId, read, write, findRow, listNames, listStoredRecords, jobId;
 
 const listStoredNames = async (tableName) => (await listStoredRecords(tableName)).map((record) => record.name);
 
 beforeEach(async () => {
-  ({ buildingId, run, findRow, listNames, listStoredRecords } = await createBuildingFixture());
-  jobId = await run(createPlannedJob, { buildingId });
+  ({ buildingId, read, write, findRow, listNames, listStoredRecords } = await createBuildingFixture());
+  jobId = await write(createPlannedJob, { buildingId });
 });
 
 describe("without recorded data", () => {
   test("erases a deleted node with its descendants", async () => {
-    await run(deleteItem, await findRow("Flat 1"));
+    await write(deleteItem, await findRow("Flat 1"));
 
     expect(await listStoredNames("structure_nodes")).toEqual(["1st floor"]);
   });
 
   test("removes a deleted room's points from a draft job", async () => {
-    await run(deleteItem, await findRow("Kitchen"));
+    await write(deleteItem, await findRow("Kitchen"));
 
-    expect(await run(listJobPoints, jobId)).toHaveLength(2);
+    expect(await read(listJobPoints, jobId)).toHaveLength(2);
   });
 
   test.each(["buildings", "structure_nodes", "measuring_points", "jobs"])(
     "leaves no row in %s after deleting the building",
     async (tableName) => {
-      await run(deleteBuilding, buildingId);
+      await write(deleteBuilding, buildingId);
 
       expect(await listStoredRecords(tableName)).toEqual([]);
     },
@@ -42,47 +42,47 @@ describe("without recorded data", () => {
 
 describe("with the kitchen's cold tap measured", () => {
   beforeEach(async () => {
-    const [jobPoint] = await run(listJobPoints, jobId);
-    await run(measureJobPoint, jobPoint.id, { values: 12 });
+    const [jobPoint] = await read(listJobPoints, jobId);
+    await write(measureJobPoint, jobPoint.id, { values: 12 });
   });
 
   async function deleteBuildingAndCustomer() {
-    const { customerId } = await run(getBuilding, buildingId);
-    await run(deleteBuilding, buildingId);
-    await run(deleteCustomer, customerId);
+    const { customerId } = await read(getBuilding, buildingId);
+    await write(deleteBuilding, buildingId);
+    await write(deleteCustomer, customerId);
   }
 
   test("counts the points by their use in jobs", async () => {
     const pointIds = (await listStoredRecords("measuring_points")).map((point) => point.id);
 
-    expect(await run(countPointUsage, pointIds)).toEqual({ recordedCount: 1, pendingCount: 3 });
+    expect(await read(countPointUsage, pointIds)).toEqual({ recordedCount: 1, pendingCount: 3 });
   });
 
   test("archives only the measured point of a deleted floor", async () => {
-    await run(deleteItem, await findRow("1st floor"));
+    await write(deleteItem, await findRow("1st floor"));
 
     expect(await listStoredRecords("measuring_points")).toMatchObject([{ name: "Cold tap", isArchived: true }]);
   });
 
   test("hides an archived room from the tree", async () => {
-    await run(deleteItem, await findRow("Kitchen"));
+    await write(deleteItem, await findRow("Kitchen"));
 
     expect(await listNames("room")).toEqual(["Bathroom"]);
   });
 
   test("refuses a new point in an archived room", async () => {
     const kitchen = await findRow("Kitchen");
-    await run(deleteItem, kitchen);
+    await write(deleteItem, kitchen);
 
-    const addition = run(addPoint, { buildingId, nodeId: kitchen.id, name: "Tap", templateId: "hot-tap" });
+    const addition = write(addPoint, { buildingId, nodeId: kitchen.id, name: "Tap", templateId: "hot-tap" });
 
     await expect(addition).rejects.toMatchObject({ messageKey: "buildings:errors.parentDeleted" });
   });
 
   test("hides an archived building from the list", async () => {
-    await run(deleteBuilding, buildingId);
+    await write(deleteBuilding, buildingId);
 
-    expect(await run(listBuildings)).toEqual([]);
+    expect(await read(listBuildings)).toEqual([]);
   });
 
   test("archives the customer of an archived building", async () => {
@@ -102,7 +102,7 @@ describe("with the kitchen's cold tap measured", () => {
     async (tableName) => {
       await deleteBuildingAndCustomer();
 
-      await run(deleteJob, jobId);
+      await write(deleteJob, jobId);
 
       expect(await listStoredRecords(tableName)).toEqual([]);
     },

@@ -47,9 +47,9 @@ describe("generateStructure", () => {
     ["floor", ["1st floor", "2nd floor"]],
     ["unit", ["Flat 1", "Flat 2"]],
   ])("continues the %s numbers of an earlier run", async (kind, expectedNames) => {
-    const { buildingId, run, listNames } = await createBuildingFixture();
+    const { buildingId, write, listNames } = await createBuildingFixture();
 
-    await run(generateStructure, { buildingId }, createSamplePlan(), localizer);
+    await write(generateStructure, { buildingId }, createSamplePlan(), localizer);
 
     expect(await listNames(kind)).toEqual(expectedNames);
   });
@@ -57,9 +57,9 @@ describe("generateStructure", () => {
 
 describe("duplicateItem", () => {
   test("copies all that a node contains", async () => {
-    const { run, findRow, listRows } = await createBuildingFixture({ roomNames: ["Kitchen"] });
+    const { write, findRow, listRows } = await createBuildingFixture({ roomNames: ["Kitchen"] });
 
-    await run(duplicateItem, await findRow("1st floor"), localizer);
+    await write(duplicateItem, await findRow("1st floor"), localizer);
 
     const copiedNames = (await listRows()).slice(5).map((row) => row.name);
     expect(copiedNames).toEqual(["2nd floor", "Flat 2", "Kitchen", "Cold tap", "Hot tap"]);
@@ -67,9 +67,9 @@ describe("duplicateItem", () => {
 
   test("copies the settings of a point", async () => {
     const settings = { templateId: "general-flow", parameters: { method: "timed" }, targetMin: 0, notes: "Hatch" };
-    const { run, findRow } = await createBuildingFixture({ points: [{ name: "Riser", ...settings }] });
+    const { write, findRow } = await createBuildingFixture({ points: [{ name: "Riser", ...settings }] });
 
-    await run(duplicateItem, await findRow("Riser"), localizer);
+    await write(duplicateItem, await findRow("Riser"), localizer);
 
     expect(await findRow("Riser 2")).toMatchObject(settings);
   });
@@ -100,19 +100,19 @@ describe("duplicateItem", () => {
       ["Left", "Right"],
     ],
   ])("continues the units %j on a copied floor with %j", async (unitNames, expectedNames) => {
-    const { run, findRow, listRows, listNames } = await createBuildingFixture({ floorCount: 2, unitCount: 2 });
+    const { write, findRow, listRows, listNames } = await createBuildingFixture({ floorCount: 2, unitCount: 2 });
     const units = (await listRows()).filter((row) => row.kind === "unit");
-    await Promise.all(units.map((unit, index) => run(renameNode, unit, unitNames[index])));
+    await Promise.all(units.map((unit, index) => write(renameNode, unit, unitNames[index])));
 
-    await run(duplicateItem, await findRow("1st floor"), localizer);
+    await write(duplicateItem, await findRow("1st floor"), localizer);
 
     expect((await listNames("unit")).slice(4)).toEqual(expectedNames);
   });
 
   test("gives a copied unit a number that no other floor uses", async () => {
-    const { run, findRow } = await createBuildingFixture({ floorCount: 2, unitCount: 2 });
+    const { write, findRow } = await createBuildingFixture({ floorCount: 2, unitCount: 2 });
 
-    expect(await run(duplicateItem, await findRow("Flat 2"), localizer)).toBe("Flat 5");
+    expect(await write(duplicateItem, await findRow("Flat 2"), localizer)).toBe("Flat 5");
   });
 });
 
@@ -129,12 +129,12 @@ describe("size limit", () => {
   });
 
   test.each([
-    ["adding", 5001, ({ run, buildingId }) => run(addPoint, { buildingId, ...POINT })],
-    ["duplicating", 5002, async ({ run, findRow }) => run(duplicateItem, await findRow("Kitchen"), localizer)],
+    ["adding", 5001, ({ write, buildingId }) => write(addPoint, { buildingId, ...POINT })],
+    ["duplicating", 5002, async ({ write, findRow }) => write(duplicateItem, await findRow("Kitchen"), localizer)],
     [
       "generating",
       5004,
-      ({ run, buildingId }) => run(generateStructure, { buildingId }, createSamplePlan(), localizer),
+      ({ write, buildingId }) => write(generateStructure, { buildingId }, createSamplePlan(), localizer),
     ],
   ])("refuses %s up to %i points", async (_, totalCount, addItems) => {
     await expect(addItems(fixture)).rejects.toMatchObject({
@@ -147,7 +147,7 @@ describe("size limit", () => {
     const plan = createSamplePlan({ floorCount: 1e6, unitCount: 1e6, points: [] });
 
     await expect(
-      fixture.run(generateStructure, { buildingId: fixture.buildingId }, plan, localizer),
+      fixture.write(generateStructure, { buildingId: fixture.buildingId }, plan, localizer),
     ).rejects.toMatchObject({ messageKey: "buildings:errors.nodeCount" });
   });
 });

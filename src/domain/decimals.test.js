@@ -29,9 +29,12 @@ test.each([
   ["1.200", "en-GB", null],
   ["", "en-GB", "blank"],
   ["12abc", "en-GB", "invalid"],
-  ["9".repeat(400), "en-GB", "invalid"],
-])("getDecimalError case %#", (text, locale, expected) => {
+])("%j in %s has the error %p", (text, locale, expected) => {
   expect(getDecimalError(text, locale)).toBe(expected);
+});
+
+test("a number of 400 digits is invalid", () => {
+  expect(getDecimalError("9".repeat(400), "en-GB")).toBe("invalid");
 });
 
 describe("roundToPrecision", () => {

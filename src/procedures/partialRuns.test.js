@@ -69,21 +69,15 @@ describe("a stabilisation", () => {
 
 describe("a value at an offset", () => {
   test("accepts a reading 3 s before the offset", () => {
-    expect(
-      evaluateRun(
-        "hot-tap",
-        createStoppedRun(27, () => 58),
-      ).result,
-    ).toBe("pass");
+    const run = createStoppedRun(27, () => 58);
+
+    expect(evaluateRun("hot-tap", run).result).toBe("pass");
   });
 
   test("is incomplete when the last reading is 4 s before the offset", () => {
-    expect(
-      evaluateRun(
-        "hot-tap",
-        createStoppedRun(26, () => 58),
-      ),
-    ).toMatchObject(INCOMPLETE);
+    const run = createStoppedRun(26, () => 58);
+
+    expect(evaluateRun("hot-tap", run)).toMatchObject(INCOMPLETE);
   });
 
   test("is incomplete when a gap covers the offset", () => {
@@ -95,12 +89,9 @@ describe("a value at an offset", () => {
 
 describe("a statistic of the whole run", () => {
   test("cannot pass on a stopped run", () => {
-    expect(
-      evaluateRun(
-        "room-humidity",
-        createStoppedRun(29, () => 45),
-      ),
-    ).toMatchObject(INCOMPLETE);
+    const run = createStoppedRun(29, () => 45);
+
+    expect(evaluateRun("room-humidity", run)).toMatchObject(INCOMPLETE);
   });
 
   test("cannot pass on a short run that is not flagged as partial", () => {
@@ -108,12 +99,9 @@ describe("a statistic of the whole run", () => {
   });
 
   test("can fail on a stopped run", () => {
-    expect(
-      evaluateRun(
-        "room-humidity",
-        createStoppedRun(10, () => 80),
-      ).result,
-    ).toBe("fail");
+    const run = createStoppedRun(10, () => 80);
+
+    expect(evaluateRun("room-humidity", run).result).toBe("fail");
   });
 
   test.each([

@@ -12,8 +12,9 @@ export const LOAD_TEST = { templateId: "gas-load", parameters: { pipeSection: "A
 export const FLUE_GAS_LOSS = { templateId: "flue-gas-loss", parameters: { fuel: "mainsGas", ratedOutput: "upTo25" } };
 export const TIMED_LOG = { templateId: "general-temperature", parameters: { method: "timed", durationSec: 120 } };
 
-/** Operates the runner's store on a quick measurement of `point`, without screens. It needs fake timers. */
+/** Switches to fake timers, and operates the runner's store on a quick measurement of `point`, without screens. */
 export async function createRunnerDriver(point, { device } = {}) {
+  jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] });
   const environment = await createTestEnvironment();
   const { services, database, fakeSensor, simulatedDevice } = environment;
   const { jobId, jobPointId } = await runnerDataSets.quickPoint(environment, point);

@@ -1,14 +1,13 @@
 import { createSampleSignature, finishSampleJob } from "../../dev/sampleData/finishSampleJob";
 import { createSamplePlannedJob, createSampleQuickJob, measureSampleTaps } from "../../dev/sampleData/sampleJobs";
 import { storeSignatures } from "../../src/reports/signatureFiles";
+import { bindDatabase } from "./bindDatabase";
 import { createTestEnvironment } from "./createTestEnvironment";
 
-/** A test environment with shorthands: `read` and `write` call a SQL function with the remaining arguments. */
+/** Creates a test environment with the functions of `bindDatabase` and factories of jobs in each status. */
 export async function createJobFixtures() {
   const environment = await createTestEnvironment();
-  const { database } = environment;
-  const read = (operation, ...parameters) => database.read((connection) => operation(connection, ...parameters));
-  const write = (operation, ...parameters) => database.write((connection) => operation(connection, ...parameters));
+  const { read, write } = bindDatabase(environment.database);
 
   /** Creates a job of two flats in the status signing. `options` are those of `measureSampleTaps`. */
   async function createMeasuredJob(options) {

@@ -1,20 +1,22 @@
 import { createSampleBuilding } from "../../dev/sampleData/sampleBuildings";
 import { listStructureRows } from "../../src/database/structure";
+import { bindDatabase } from "./bindDatabase";
 import { createTestDatabase } from "./createTestDatabase";
 
-/** Creates a database with a sample building. `run(operation, ...parameters)` calls a database function in a write. */
+/** Creates a database with a sample building. `read` and `write` are those of `bindDatabase`. */
 export async function createBuildingFixture(buildingOptions) {
   const database = await createTestDatabase();
-  const run = (operation, ...parameters) => database.write((connection) => operation(connection, ...parameters));
-  const buildingId = await run(createSampleBuilding, buildingOptions);
-  const listRows = () => run(listStructureRows, buildingId);
+  const { read, write } = bindDatabase(database);
+  const buildingId = await write(createSampleBuilding, buildingOptions);
+  const listRows = () => read(listStructureRows, buildingId);
 
   return {
     buildingId,
-    run,
+    read,
+    write,
     listRows,
     findRow: async (name) => (await listRows()).find((row) => row.name === name),
     listNames: async (kind) => (await listRows()).filter((row) => row.kind === kind).map((row) => row.name),
-    listStoredRecords: (tableName) => database.read((connection) => connection.getAll(`SELECT * FROM ${tableName}`)),
+    listStoredRecords: (tableName) => read((connection) => connection.getAll(`SELECT * FROM ${tableName}`)),
   };
 }

@@ -6,6 +6,7 @@ import { createFakeSensor } from "../../../dev/FakeSensor";
 import { FAKE_MULTIMETER } from "../../../dev/fakeSensorDevices";
 import { isRunOpen } from "../../../src/state/runner/runnerSelectors";
 import { startApp } from "../../../src/state/startApp";
+import { bindDatabase } from "../../support/bindDatabase";
 import { createNodeServices } from "../../support/createNodeServices";
 import { withWriteFaults } from "../../support/withWriteFaults";
 
@@ -49,7 +50,7 @@ export async function createPhone(countEvent) {
   async function startProcess() {
     const { services, ...faults } = withWriteFaults({ ...createNodeServices(directory), createId });
     const appContext = await startApp(createServices(phone, services), { changeLanguage() {} });
-    Object.assign(phone, appContext, { faults, runner: null });
+    Object.assign(phone, appContext, bindDatabase(appContext.database), { faults, runner: null });
     await phone.stores.sensorStore.getState().connect(FAKE_MULTIMETER.id);
   }
 
@@ -63,8 +64,6 @@ export async function createPhone(countEvent) {
 
   const phone = {
     countEvent,
-    read: (operation, ...parameters) => phone.database.read((connection) => operation(connection, ...parameters)),
-    write: (operation, ...parameters) => phone.database.write((connection) => operation(connection, ...parameters)),
     getRunnerState: () => (phone.runner?.store.getState().isFinished === false ? phone.runner.store.getState() : null),
     hasOpenRun: () => phone.getRunnerState() !== null && isRunOpen(phone.getRunnerState()),
 

@@ -3,10 +3,6 @@ import { getActiveReading, isRunOpen } from "../../../src/state/runner/runnerSel
 import { createRunnerDriver, FLUE_GAS_LOSS, LOAD_TEST, TIGHTNESS_TEST } from "../../support/createRunnerDriver";
 import { REQUIRED_PARAMETERS } from "../../support/procedureAttempts";
 
-beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] });
-});
-
 async function startPressureHold(point, startText) {
   const runner = await createRunnerDriver(point);
   await runner.answerSteps(true, true, true);

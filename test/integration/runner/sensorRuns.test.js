@@ -1,10 +1,6 @@
 import { FAKE_MULTIMETER } from "../../../dev/fakeSensorDevices";
 import { createRunnerDriver, TIGHTNESS_TEST, TIMED_LOG } from "../../support/createRunnerDriver";
 
-beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] });
-});
-
 async function startTimedLog(conditions = {}) {
   const runner = await createRunnerDriver(TIMED_LOG, { device: FAKE_MULTIMETER });
   runner.simulatedDevice.setState(conditions);

@@ -6,10 +6,6 @@ import { createRunnerDriver, LOAD_TEST } from "../../support/createRunnerDriver"
 const TEMPERATURE = { templateId: "general-temperature" };
 const FLOW_PRESSURE = { templateId: "gas-flow-pressure", parameters: { pipeSection: "A" } };
 
-beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] });
-});
-
 function getProblemKind(state) {
   return resolveSensorInput(state, state.step).problem?.kind ?? null;
 }

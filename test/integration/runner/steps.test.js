@@ -4,10 +4,6 @@ import { createRunnerDriver, FLUE_GAS_LOSS, TIGHTNESS_TEST } from "../../support
 
 const SERVICEABILITY = { templateId: "gas-serviceability", parameters: { pipeSection: "A" } };
 
-beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] });
-});
-
 describe("parameters", () => {
   test.each([
     ["a missing parameter", { templateId: "gas-tightness" }, true],

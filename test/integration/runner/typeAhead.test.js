@@ -1,9 +1,5 @@
 import { createRunnerDriver, FLUE_GAS_LOSS, LOAD_TEST } from "../../support/createRunnerDriver";
 
-beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] });
-});
-
 /** Submits `text`, and presses "1" while a slow query delays the write. */
 async function submitAndTypeAhead(runner, text) {
   runner.database.read(() => new Promise((resolve) => setTimeout(resolve, 500)));
