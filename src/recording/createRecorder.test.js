@@ -69,6 +69,16 @@ describe("an undisturbed run", () => {
     expect(await fixture.getRecording()).toMatchObject({ unit: "hPa", samples: [{ offsetMs: 0, value: 159.5 }] });
   });
 
+  test("stores a reading outside the plausible range", async () => {
+    const fixture = await createRecorderFixture();
+    fixture.fakeSensor.setValue("temperature", 1300);
+    await fixture.startRun();
+
+    await advanceTime(30_000);
+
+    expect((await fixture.getRecording()).statistics).toMatchObject({ sampleCount: 31, mean: 1300 });
+  });
+
   test("stores one recording for each channel", async () => {
     const fixture = await startRecording(30_000, FLUE_GAS_POINT);
 

@@ -1,6 +1,7 @@
 import { finishSampleJob } from "../../dev/sampleData/finishSampleJob";
 import { measureJobPoint } from "../../dev/sampleData/measureJobPoint";
 import { createTestEnvironment } from "../../test/support/createTestEnvironment";
+import { redoJobPoint } from "../database/attempts";
 import { createQuickJob } from "../database/jobCreation";
 import { deletePhoto, listPhotos } from "../database/photos";
 import { savePhoto } from "./savePhoto";
@@ -63,6 +64,15 @@ test("deleting a photo removes only its two files", async () => {
   await deleteFirstPhoto();
 
   expect(await countPhotoFiles()).toBe(2);
+});
+
+test("a photo stays with its point after Redo", async () => {
+  await addPhoto();
+  await environment.database.write((connection) => measureJobPoint(connection, jobPointId, { values: 58 }));
+
+  await environment.database.write((connection) => redoJobPoint(connection, jobPointId));
+
+  expect(await listStoredPhotos()).toHaveLength(1);
 });
 
 test.each([

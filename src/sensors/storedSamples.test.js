@@ -111,6 +111,19 @@ describe.each([
   },
 );
 
+test("a no-reading code does not count toward the mean", async () => {
+  const temperature = createSigCharacteristic("181a", "2a6e", { isReadable: false, isNotifiable: true });
+  const environment = await createConnectedEnvironment(createStandardPeripheral([temperature]));
+  const stopRun = await startRun(environment, "general-temperature");
+
+  for (const hex of ["d007", "0080", "9808"]) {
+    environment.radio.notify(getSigUuid("2a6e"), hex);
+    await jest.advanceTimersByTimeAsync(1000);
+  }
+
+  expect(await stopRun()).toMatchObject({ values: [20, 22], statistics: { mean: 21 } });
+});
+
 test("a device out of range leaves a gap without samples", async () => {
   const environment = await createConnectedEnvironment(createEtiPeripheral());
   const stopRun = await startRun(environment, "general-temperature");

@@ -1,5 +1,5 @@
 import { createLocalizer } from "../../locales/localizer";
-import { formatRecentDate } from "./describeJob";
+import { formatRecentDate, getProgressValues } from "./describeJob";
 
 test.each([
   ["2027-01-12T00:05", "00:05"],
@@ -12,4 +12,10 @@ test.each([
   jest.setSystemTime(new Date("2027-01-12T09:41"));
 
   expect(formatRecentDate(localTime, createLocalizer({ locale: "en-GB" }))).toBe(expectedText);
+});
+
+test("skipped points count toward the progress", () => {
+  const outcomeCounts = { pass: 1, recorded: 0, fail: 0, incomplete: 0, skipped: 2, pending: 1 };
+
+  expect(getProgressValues(outcomeCounts)).toEqual({ doneCount: 3, count: 4 });
 });
