@@ -151,6 +151,15 @@ describe("hot tap in a planned job", () => {
     expect(screen.getByText(/Your 10 samples are saved/)).toBeOnTheScreen();
   });
 
+  test("a photo taken after the run has ended belongs to the point that opened the camera", async () => {
+    await pressButtons("Confirm", "Start", "Add photo");
+    await advanceTime(35_000);
+
+    await pressButtons("Take photo", "Done");
+
+    expect(await screen.findByText("1 of 10")).toBeOnTheScreen();
+  });
+
   test("skipping during a run leads to the next point once it is confirmed", async () => {
     await pressButtons("Confirm", "Start");
     await advanceTime(5000);
