@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SHADOWS } from "../theme/tokens";
+import { mergeClasses } from "../utils/mergeClasses";
 import { AppText } from "./AppText";
 import { EntranceView } from "./EntranceView";
 import { IconButton } from "./IconButton";
@@ -9,6 +10,7 @@ import { IconTile } from "./IconTile";
 import { TextButton } from "./TextButton";
 
 const ICONS = { pass: "checkmark-circle", fail: "alert-circle" };
+const BORDER_CLASSES = { pass: "border-pass/40", fail: "border-fail/40" };
 
 export function Toast({ tone, text, onOpenHelp, onClose }) {
   const { t } = useTranslation();
@@ -21,11 +23,14 @@ export function Toast({ tone, text, onOpenHelp, onClose }) {
     >
       <EntranceView fromY={-24}>
         <View
-          className="flex-row items-center gap-3 rounded-card border border-border bg-surface py-2.5 pl-3"
+          className={mergeClasses(
+            "flex-row items-center rounded-card border bg-surface py-2.5 pl-3",
+            BORDER_CLASSES[tone],
+          )}
           style={SHADOWS.floating}
         >
           <IconTile icon={ICONS[tone]} tone={tone} size={40} />
-          <View className="flex-1">
+          <View className="ml-3 flex-1">
             <AppText role="alert" variant="strong">
               {text}
             </AppText>

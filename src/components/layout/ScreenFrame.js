@@ -1,7 +1,9 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { createContext, memo, use, useState } from "react";
 import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { applyOpacity } from "../../theme/colors";
 import { useTheme } from "../../theme/ThemeScope";
 import { GUTTER_PT } from "../../theme/tokens";
 import { RadialGlow } from "../RadialGlow";
@@ -12,6 +14,8 @@ import { useIsShortWindow } from "./useIsShortWindow";
 export const COLUMN_CLASSES = "w-full max-w-column self-center px-4";
 
 const FOOTER_STYLE = { position: "absolute", left: 0, right: 0, bottom: 0 };
+
+const FADE_HEIGHT_PT = 56;
 
 const BottomPaddingContext = createContext(0);
 
@@ -27,6 +31,22 @@ const BackgroundGradient = memo(function BackgroundGradient() {
     <View className="pointer-events-none absolute inset-x-0 top-0 h-[460px]">
       <RadialGlow color={colors.washBlue} opacity={1} centerX={0} centerY={0} radius={95} />
       <RadialGlow color={colors.washViolet} opacity={1} centerX={100} centerY={8} radius={85} />
+    </View>
+  );
+});
+
+/** Fades out the content that scrolls behind a floating panel, so that no cut-off row shows below the panel. */
+const BottomFade = memo(function BottomFade({ opaqueHeight }) {
+  const { background } = useTheme().colors;
+  const height = FADE_HEIGHT_PT + opaqueHeight;
+
+  return (
+    <View className="pointer-events-none absolute inset-x-0 bottom-0">
+      <LinearGradient
+        colors={[applyOpacity(background, 0), background]}
+        locations={[0, FADE_HEIGHT_PT / height]}
+        style={{ height }}
+      />
     </View>
   );
 });
@@ -49,6 +69,7 @@ export function ScreenFrame({ header, footer, reservedHeight = 0, children }) {
         <View className={COLUMN_CLASSES}>{header}</View>
         <BottomPaddingContext value={coveredHeight + GUTTER_PT}>{children}</BottomPaddingContext>
       </View>
+      {footer || reservedHeight > 0 ? <BottomFade opaqueHeight={bottomMargin} /> : null}
       {footer ? (
         <KeyboardStickyView
           enabled={!isShortWindow}
