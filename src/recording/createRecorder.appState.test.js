@@ -1,11 +1,11 @@
 import { FAKE_BAROMETER } from "../../dev/fakeSensorDevices";
-import { advanceTime, listOffsetsMs, shiftWallClock, startRecording } from "../../test/support/createRecorderFixture";
+import { advanceTime, listOffsetsMs, shiftWallClock, startTimedRun } from "../../test/support/createRecorderFixture";
 
 const HOUR_MS = 3_600_000;
 
 describe("a phone call", () => {
   test("stores the samples on entering the background", async () => {
-    const fixture = await startRecording(1000);
+    const fixture = await startTimedRun(1000);
 
     await fixture.getState().enterBackground();
 
@@ -13,7 +13,7 @@ describe("a phone call", () => {
   });
 
   test("counts toward the countdown", async () => {
-    const fixture = await startRecording(2000);
+    const fixture = await startTimedRun(2000);
 
     await fixture.runInBackground(() => advanceTime(10_000));
 
@@ -21,7 +21,7 @@ describe("a phone call", () => {
   });
 
   test("leaves a gap without samples", async () => {
-    const fixture = await startRecording(1000);
+    const fixture = await startTimedRun(1000);
     await fixture.runInBackground(() => advanceTime(2000));
 
     await advanceTime(1000);
@@ -34,7 +34,7 @@ describe("a phone call", () => {
   });
 
   test("does not end the run with a queued reading that arrives on return", async () => {
-    const fixture = await startRecording(1000);
+    const fixture = await startTimedRun(1000);
     await fixture.runInBackground(() => advanceTime(59_900));
 
     await advanceTime(200);
@@ -45,7 +45,7 @@ describe("a phone call", () => {
 
 describe("the lock screen, while the phone sleeps", () => {
   async function recordUntilSleep() {
-    const fixture = await startRecording(2000);
+    const fixture = await startTimedRun(2000);
     await fixture.runInBackground(() => shiftWallClock(20_000));
     return fixture;
   }
@@ -79,7 +79,7 @@ describe("a change of the phone's clock", () => {
     ["forward", HOUR_MS],
     ["back", -HOUR_MS],
   ])("%s in the foreground has no effect on the samples", async (direction, shiftMs) => {
-    const fixture = await startRecording(1000);
+    const fixture = await startTimedRun(1000);
 
     shiftWallClock(shiftMs);
     await advanceTime(2000);
@@ -89,7 +89,7 @@ describe("a change of the phone's clock", () => {
   });
 
   test("forward in the foreground is not taken for sleep later", async () => {
-    const fixture = await startRecording(1000);
+    const fixture = await startTimedRun(1000);
     shiftWallClock(HOUR_MS);
 
     await fixture.runInBackground(() => advanceTime(1000));
@@ -98,7 +98,7 @@ describe("a change of the phone's clock", () => {
   });
 
   test("forward in the background does not complete the run", async () => {
-    const fixture = await startRecording(1000);
+    const fixture = await startTimedRun(1000);
 
     await fixture.runInBackground(() => shiftWallClock(HOUR_MS));
     await advanceTime(5000);
@@ -107,7 +107,7 @@ describe("a change of the phone's clock", () => {
   });
 
   test("back in the background has no effect on the countdown", async () => {
-    const fixture = await startRecording(1000);
+    const fixture = await startTimedRun(1000);
 
     await fixture.runInBackground(() => shiftWallClock(-HOUR_MS));
 
@@ -115,7 +115,7 @@ describe("a change of the phone's clock", () => {
   });
 
   test("back before a restart does not reorder the samples", async () => {
-    const fixture = await startRecording(4000);
+    const fixture = await startTimedRun(4000);
     await fixture.simulateKill(() => shiftWallClock(-HOUR_MS));
 
     fixture.getState().resume();
@@ -127,7 +127,7 @@ describe("a change of the phone's clock", () => {
 });
 
 test("a blocked JavaScript thread leaves a gap", async () => {
-  const fixture = await startRecording(1000);
+  const fixture = await startTimedRun(1000);
   const getMonotonicMs = performance.now.bind(performance);
   jest.spyOn(performance, "now").mockImplementation(() => getMonotonicMs() + 8000);
 
@@ -138,7 +138,7 @@ test("a blocked JavaScript thread leaves a gap", async () => {
 
 describe("a killed app", () => {
   test.each([9000, 9999, 10_000, 11_500])("loses at most 3 s of samples at %i ms", async (durationMs) => {
-    const fixture = await startRecording(durationMs);
+    const fixture = await startTimedRun(durationMs);
 
     await fixture.simulateKill();
 
@@ -146,7 +146,7 @@ describe("a killed app", () => {
   });
 
   test("logs nothing until the user decides", async () => {
-    const fixture = await startRecording(4000);
+    const fixture = await startTimedRun(4000);
     await fixture.simulateKill(() => advanceTime(6000));
 
     await advanceTime(60_000);
@@ -155,7 +155,7 @@ describe("a killed app", () => {
   });
 
   test("resumes after a gap", async () => {
-    const fixture = await startRecording(4000);
+    const fixture = await startTimedRun(4000);
     await fixture.simulateKill(() => advanceTime(6000));
 
     fixture.getState().resume();
@@ -168,7 +168,7 @@ describe("a killed app", () => {
   });
 
   test("lets the user keep the partial data", async () => {
-    const fixture = await startRecording(4000);
+    const fixture = await startTimedRun(4000);
     await fixture.simulateKill();
 
     await fixture.getState().stop();
@@ -177,7 +177,7 @@ describe("a killed app", () => {
   });
 
   test("keeps the gaps from before the kill", async () => {
-    const fixture = await startRecording(1000);
+    const fixture = await startTimedRun(1000);
     await fixture.runInBackground(() => advanceTime(2000));
     await advanceTime(3000);
 
@@ -187,7 +187,7 @@ describe("a killed app", () => {
   });
 
   test("is not resumed by another device", async () => {
-    const fixture = await startRecording(4000);
+    const fixture = await startTimedRun(4000);
     await fixture.simulateKill(() => fixture.sensorStore.getState().connect(FAKE_BAROMETER.id));
 
     fixture.getState().resume();
@@ -197,7 +197,7 @@ describe("a killed app", () => {
   });
 
   test("finds a run finished that was stored just before", async () => {
-    const fixture = await startRecording(30_000);
+    const fixture = await startTimedRun(30_000);
 
     await fixture.simulateKill();
 

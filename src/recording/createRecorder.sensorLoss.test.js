@@ -3,7 +3,7 @@ import {
   advanceTime,
   createRecorderFixture,
   listOffsetsMs,
-  startRecording,
+  startTimedRun,
 } from "../../test/support/createRecorderFixture";
 
 function restoreSensor({ fakeSensor }) {
@@ -17,7 +17,7 @@ describe.each([
   ["Bluetooth switched off", (fakeSensor) => fakeSensor.setBluetoothState("off"), 0],
 ])("%s", (title, interruptSensor, detectionDelayMs) => {
   async function recordUntilLoss() {
-    const fixture = await startRecording(2000);
+    const fixture = await startTimedRun(2000);
     interruptSensor(fixture.fakeSensor);
     await advanceTime(detectionDelayMs);
     return fixture;
@@ -95,7 +95,7 @@ test.each([
   [1500, false],
   [2500, true],
 ])("a disconnect of %i ms in a run of 30 s sets isPartial to %s", async (outageMs, isPartial) => {
-  const fixture = await startRecording(2000);
+  const fixture = await startTimedRun(2000);
   fixture.fakeSensor.simulateDisconnect();
   await advanceTime(outageMs);
 
@@ -106,7 +106,7 @@ test.each([
 });
 
 test("a hot tap does not pass on a reading that arrives long after its 30 s", async () => {
-  const fixture = await startRecording(20_000);
+  const fixture = await startTimedRun(20_000);
   fixture.fakeSensor.simulateDisconnect();
   await advanceTime(20_000);
 
@@ -117,7 +117,7 @@ test("a hot tap does not pass on a reading that arrives long after its 30 s", as
 });
 
 test("another device with the same channel id does not continue the run", async () => {
-  const fixture = await startRecording(2000);
+  const fixture = await startTimedRun(2000);
 
   await fixture.sensorStore.getState().connect(FAKE_BAROMETER.id);
   await advanceTime(40_000);

@@ -2,7 +2,7 @@ import {
   advanceTime,
   createRecorderFixture,
   listOffsetsMs,
-  startRecording,
+  startTimedRun,
 } from "../../test/support/createRecorderFixture";
 
 const FLUE_GAS_POINT = { templateId: "flue-gas-loss", parameters: { fuel: "mainsGas", ratedOutput: "upTo25" } };
@@ -13,13 +13,13 @@ function createTimedPoint(durationSec, intervalSec) {
 
 describe("an undisturbed run", () => {
   test("finishes with the reading at its duration", async () => {
-    const fixture = await startRecording(30_000);
+    const fixture = await startTimedRun(30_000);
 
     expect(fixture.getState()).toMatchObject({ status: "finished", sampleCount: 31 });
   });
 
   test("is still running just before its duration", async () => {
-    const fixture = await startRecording(29_999);
+    const fixture = await startTimedRun(29_999);
 
     expect(fixture.getState()).toMatchObject({ status: "running", remainingSec: 1 });
   });
@@ -40,13 +40,13 @@ describe("an undisturbed run", () => {
   });
 
   test("logs at the interval of its step", async () => {
-    const fixture = await startRecording(1000, createTimedPoint(1, 0.25));
+    const fixture = await startTimedRun(1000, createTimedPoint(1, 0.25));
 
     expect(listOffsetsMs(await fixture.getRecording())).toEqual([0, 250, 500, 750, 1000]);
   });
 
   test("stores the device that supplied it", async () => {
-    const fixture = await startRecording(0);
+    const fixture = await startTimedRun(0);
 
     expect(await fixture.getRecording()).toMatchObject({
       source: "simulated",
@@ -80,7 +80,7 @@ describe("an undisturbed run", () => {
   });
 
   test("stores one recording for each channel", async () => {
-    const fixture = await startRecording(30_000, FLUE_GAS_POINT);
+    const fixture = await startTimedRun(30_000, FLUE_GAS_POINT);
 
     expect(await fixture.listRecordings()).toMatchObject([
       { channelId: "oxygen", statistics: { sampleCount: 31 } },
@@ -90,7 +90,7 @@ describe("an undisturbed run", () => {
   });
 
   test("publishes the figure that will be evaluated", async () => {
-    const fixture = await startRecording(0, FLUE_GAS_POINT);
+    const fixture = await startTimedRun(0, FLUE_GAS_POINT);
 
     expect(fixture.getState().figure.value).toBeCloseTo(6.4, 1);
   });
@@ -147,7 +147,7 @@ describe("start", () => {
 
 describe("stop", () => {
   test("stores the samples so far as a partial run", async () => {
-    const fixture = await startRecording(11_000);
+    const fixture = await startTimedRun(11_000);
 
     await fixture.getState().stop();
 
@@ -155,7 +155,7 @@ describe("stop", () => {
   });
 
   test("finishes once after a double tap", async () => {
-    const fixture = await startRecording(3000);
+    const fixture = await startTimedRun(3000);
 
     await Promise.all([fixture.getState().stop(), fixture.getState().stop()]);
 
@@ -174,7 +174,7 @@ describe("stop", () => {
 
 describe("a failed write", () => {
   async function recordWithFailingWrites(durationMs) {
-    const fixture = await startRecording(0);
+    const fixture = await startTimedRun(0);
     fixture.simulatedDevice.setState({ isWritingFailing: true });
     await advanceTime(durationMs);
     fixture.simulatedDevice.setState({ isWritingFailing: false });

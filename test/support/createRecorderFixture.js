@@ -76,7 +76,7 @@ export async function createRecorderFixture({ zeroOffsets, ...point } = { templa
 }
 
 /** Returns a fixture whose run has been logging for `durationMs`. */
-export async function startRecording(durationMs, point) {
+export async function startTimedRun(durationMs, point) {
   const fixture = await createRecorderFixture(point);
   await fixture.startRun();
   await advanceTime(durationMs);
