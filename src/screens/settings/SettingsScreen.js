@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { AppText } from "../../components/AppText";
 import { HintStrip } from "../../components/HintStrip";
 import { IconTile } from "../../components/IconTile";
 import { ScreenScrollView } from "../../components/layout/ScreenScrollView";
