@@ -1,4 +1,5 @@
 import { BlurView } from "expo-blur";
+import { useDeferredValue } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -50,6 +51,8 @@ export function Dialog({ onDismiss, hasList = false, footer, children, ...header
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   // On a small phone the keyboard leaves no space for both the header and the results of a search.
   const hasHeader = !(hasList && isKeyboardVisible);
+  // The backdrop answers the tap in the first frame; the card, which can hold a whole form, follows.
+  const isCardMounted = useDeferredValue(true, false);
   useHardwareBack(onDismiss);
   useAnnouncement(headerProps.title);
 
@@ -93,12 +96,14 @@ export function Dialog({ onDismiss, hasList = false, footer, children, ...header
             className="absolute inset-0"
             onPress={() => onDismiss?.()}
           />
-          <EntranceView fromScale={0.94} style={hasList ? styles.listCard : styles.card}>
-            <View className="shrink grow overflow-hidden rounded-panel border border-white/15 bg-dialog">
-              {hasList ? content : <DialogScrollView>{content}</DialogScrollView>}
-              {footer ? <View className="gap-2.5 p-3.5 pt-3">{footer}</View> : null}
-            </View>
-          </EntranceView>
+          {isCardMounted && (
+            <EntranceView fromScale={0.94} style={hasList ? styles.listCard : styles.card}>
+              <View className="shrink grow overflow-hidden rounded-panel border border-white/15 bg-dialog">
+                {hasList ? content : <DialogScrollView>{content}</DialogScrollView>}
+                {footer ? <View className="gap-2.5 p-3.5 pt-3">{footer}</View> : null}
+              </View>
+            </EntranceView>
+          )}
         </View>
       </KeyboardAvoidingView>
     </View>

@@ -2,7 +2,6 @@ import { keepPreviousData } from "@tanstack/react-query";
 import { useState } from "react";
 import { listFinishedJobIds } from "../../database/archive";
 import { useAppContext } from "../../state/AppContext";
-import { useAction } from "../../state/useAction";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 
 // This query grows with the archive, so it does not run while the user only browses.
@@ -22,11 +21,9 @@ export function useJobSelection(archiveFilters) {
   });
   const jobIds = matchingIds.filter((jobId) => checkedIds.has(jobId));
 
-  const selectAllAction = useAction(
-    async () =>
-      setCheckedIds(new Set(await database.read((connection) => listFinishedJobIds(connection, archiveFilters)))),
-    { errorKey: "common:errors.actionFailed" },
-  );
+  async function selectAll() {
+    setCheckedIds(new Set(await database.read((connection) => listFinishedJobIds(connection, archiveFilters))));
+  }
 
   function toggleJob(jobId) {
     setCheckedIds((previousIds) => {
@@ -44,7 +41,7 @@ export function useJobSelection(archiveFilters) {
     isActive: jobIds.length > 0,
     hasJob: (jobId) => checkedIds.has(jobId),
     toggleJob,
-    selectAll: selectAllAction.run,
+    selectAll,
     deselectAll: () => setCheckedIds(new Set()),
   };
 }

@@ -15,7 +15,8 @@ const HelpContent = memo(function HelpContent({ query, onQueryChange }) {
 export function SupportScreen() {
   const { t } = useLocalizer();
   const [query, setQuery] = useState("");
-  const appliedQuery = useDeferredValue(query);
+  // It is null in the first frame, which shows only the title and the search field.
+  const appliedQuery = useDeferredValue(query, null);
 
   return (
     <TabScreen title={t("common:tabs.Support")}>
@@ -23,7 +24,7 @@ export function SupportScreen() {
         <SearchField className="mb-2" label={t("support:search")} value={query} onChangeText={setQuery} />
       </View>
       <ScreenScrollView keyboardDismissMode="on-drag">
-        <HelpContent query={appliedQuery} onQueryChange={setQuery} />
+        {appliedQuery !== null && <HelpContent query={appliedQuery} onQueryChange={setQuery} />}
       </ScreenScrollView>
     </TabScreen>
   );
