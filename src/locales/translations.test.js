@@ -26,12 +26,17 @@ function removePluralSuffix(key) {
   return key.replace(/(_ordinal)?_(zero|one|two|few|other)$/, "");
 }
 
+/** Returns the keys in string literals, and the fixed prefixes of keys in template literals. */
 function listKeysInSource() {
-  const keyPattern = new RegExp(`(?<=")(${NAMESPACES.join("|")}):[\\w.]+(?=")`, "g");
-  return fs
+  const keyPath = String.raw`[\w.]+(?="|\.\$\{)`;
+  const qualifiedKeyPattern = new RegExp(`(?<=["\`])(${NAMESPACES.join("|")}):${keyPath}`, "g");
+  const commonKeyPattern = new RegExp(`(?<=\\bt\\(["\`])${keyPath}`, "g");
+  const source = fs
     .readdirSync(SOURCE_DIRECTORY, { recursive: true })
     .filter((fileName) => fileName.endsWith(".js") && !fileName.endsWith(".test.js"))
-    .flatMap((fileName) => fs.readFileSync(path.join(SOURCE_DIRECTORY, fileName), "utf8").match(keyPattern) ?? []);
+    .map((fileName) => fs.readFileSync(path.join(SOURCE_DIRECTORY, fileName), "utf8"))
+    .join("\n");
+  return [...source.match(qualifiedKeyPattern), ...source.match(commonKeyPattern).map((key) => `common:${key}`)];
 }
 
 test.each(NAMESPACES)("every text of %s exists in German with the same placeholders", (namespace) => {

@@ -46,7 +46,7 @@ export function Keypad({ isCompact, onKeyPress }) {
         ))}
       </View>
       <Touchable
-        aria-label={t("keypad.backspace")}
+        aria-label={t("runner:keypad.backspace")}
         className={mergeClasses(KEY_CLASSES, "w-14 bg-primary/10")}
         onPress={() => onKeyPress("backspace")}
       >
