@@ -33,7 +33,7 @@ function getReportTitle(job) {
 
 const ReportButton = memo(function ReportButton({ job, onPress }) {
   return (
-    <Touchable className="min-h-16 flex-1 justify-center gap-px py-2.5 pr-3.5" onPress={() => onPress(job.id)}>
+    <Touchable className="min-h-16 flex-1 justify-center gap-px py-2.5 pr-3.5" onPress={() => onPress(job)}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
         <AppText variant="row" numberOfLines={2} className="shrink">
           {getReportTitle(job)}
@@ -45,7 +45,7 @@ const ReportButton = memo(function ReportButton({ job, onPress }) {
   );
 });
 
-/** `onToggle` and `onPress` receive the job's id. */
+/** `onToggle` and `onPress` receive the job. */
 export const ArchiveRow = memo(function ArchiveRow({ job, isFirst, isLast, isSelected, onToggle, onPress }) {
   const { t } = useLocalizer();
 
@@ -57,7 +57,7 @@ export const ArchiveRow = memo(function ArchiveRow({ job, isFirst, isLast, isSel
           aria-checked={isSelected}
           aria-label={t("archive:selection.select", { title: getReportTitle(job), reportNumber: job.reportNumber })}
           className="w-[52px] items-center justify-center"
-          onPress={() => onToggle(job.id)}
+          onPress={() => onToggle(job)}
         >
           <SelectionMark isSelected={isSelected} />
         </Touchable>

@@ -25,7 +25,7 @@ export function useJobSelection(archiveFilters) {
     setCheckedIds(new Set(await database.read((connection) => listFinishedJobIds(connection, archiveFilters))));
   }
 
-  function toggleJob(jobId) {
+  function toggleJob({ id: jobId }) {
     setCheckedIds((previousIds) => {
       const nextIds = new Set(previousIds);
       if (!nextIds.delete(jobId)) {

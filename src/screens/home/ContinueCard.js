@@ -21,11 +21,11 @@ function describeNextStep(resumePoint, { t }) {
 export function ContinueCard({ job, resumePoint }) {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const { openJob, resumeJob } = useJobNavigation();
+  const { openJob, resumeAction } = useJobNavigation();
 
   return (
     <Card>
-      <Touchable className="gap-2.5" onPress={() => openJob(job.id)}>
+      <Touchable className="gap-2.5" onPress={() => openJob(job)}>
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <JobBadge job={job} />
           <AppText variant="caption">{t("jobs:pointProgress", getProgressValues(job.outcomeCounts))}</AppText>
@@ -45,7 +45,8 @@ export function ContinueCard({ job, resumePoint }) {
         isCompact
         icon={resumePoint ? "play" : "create"}
         label={t(resumePoint ? "common:actions.continue" : "jobs:signOff")}
-        onPress={() => resumeJob(job)}
+        isBusy={resumeAction.isRunning}
+        onPress={() => resumeAction.run(job)}
       />
     </Card>
   );

@@ -10,6 +10,7 @@ import { QueryView } from "../../components/QueryView";
 import { SectionHeader } from "../../components/SectionHeader";
 import { getHomeSummary } from "../../database/jobLists";
 import { useLocalizer } from "../../locales/useLocalizer";
+import { useCurrentDate } from "../../state/useCurrentDate";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 import { BackupReminder } from "../backup/BackupReminder";
 import { JobRow } from "../jobs/JobRow";
@@ -17,7 +18,6 @@ import { useJobNavigation } from "../jobs/useJobNavigation";
 import { SensorPill } from "../sensor/SensorPill";
 import { ActionTiles } from "./ActionTiles";
 import { ContinueCard } from "./ContinueCard";
-import { useCurrentDate } from "./useCurrentDate";
 
 function RecentJobs({ jobs }) {
   const { t } = useLocalizer();
@@ -32,7 +32,7 @@ function RecentJobs({ jobs }) {
       />
       <ListCard>
         {jobs.map((job) => (
-          <JobRow key={job.id} job={job} onPress={() => openJob(job.id)} />
+          <JobRow key={job.id} job={job} onPress={() => openJob(job)} />
         ))}
       </ListCard>
     </>

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import { EmptyState } from "../../components/EmptyState";
 import { COLUMN_CLASSES } from "../../components/layout/ScreenFrame";
@@ -19,8 +19,10 @@ const STATUS_FILTERS = ["all", "open", "finished"];
 export function JobListScreen({ navigation }) {
   const { t } = useLocalizer();
   const { openJob } = useJobNavigation();
-  const [statusFilter, setStatusFilter] = useState("all");
+  const [selectedFilter, setSelectedFilter] = useState("all");
+  const statusFilter = useDeferredValue(selectedFilter);
   const query = usePagedDatabaseQuery(listJobs, { statusFilter });
+  const { fetchNextPage } = query;
 
   const emptyState = (
     <EmptyState
@@ -37,8 +39,8 @@ export function JobListScreen({ navigation }) {
         <SegmentedControl
           label={t("jobs:list.filter")}
           options={STATUS_FILTERS.map((value) => ({ value, label: t(`jobs:list.filters.${value}`) }))}
-          value={statusFilter}
-          onChange={setStatusFilter}
+          value={selectedFilter}
+          onChange={setSelectedFilter}
         />
       </View>
       <QueryView query={query} className={COLUMN_CLASSES}>
@@ -49,11 +51,11 @@ export function JobListScreen({ navigation }) {
             keyExtractor={(job) => job.id}
             renderItem={({ item: job, index }) => (
               <CardSegment isFirst={index === 0} isLast={index === jobs.length - 1}>
-                <JobRow job={job} onPress={() => openJob(job.id)} />
+                <JobRow job={job} onPress={() => openJob(job)} />
               </CardSegment>
             )}
             ListEmptyComponent={emptyState}
-            onEndReached={() => query.fetchNextPage({ cancelRefetch: false })}
+            onEndReached={() => fetchNextPage({ cancelRefetch: false })}
           />
         )}
       </QueryView>

@@ -2,6 +2,7 @@ import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
 import { joinParts } from "../../domain/text";
 import { useLocalizer } from "../../locales/useLocalizer";
+import { useCurrentDate } from "../../state/useCurrentDate";
 import { QUANTITY_STYLES } from "../../theme/tokens";
 import { describePointCount, formatRecentDate } from "./describeJob";
 import { JobBadge } from "./JobBadge";
@@ -9,6 +10,7 @@ import { JobBadge } from "./JobBadge";
 /** A list row for a job with its summary. */
 export function JobRow({ job, onPress }) {
   const localizer = useLocalizer();
+  const currentDate = useCurrentDate();
   const detail =
     job.mode === "quick" ? (job.location ?? job.customerName) : describePointCount(job.outcomeCounts, localizer);
 
@@ -16,7 +18,7 @@ export function JobRow({ job, onPress }) {
     <ListRow
       leading={<IconTile icon="clipboard" {...QUANTITY_STYLES[job.quantity]} />}
       title={job.title}
-      subtitle={joinParts([detail, formatRecentDate(job.finishedAt ?? job.updatedAt, localizer)])}
+      subtitle={joinParts([detail, formatRecentDate(job.finishedAt ?? job.updatedAt, localizer, currentDate)])}
       badge={<JobBadge job={job} />}
       onPress={onPress}
     />

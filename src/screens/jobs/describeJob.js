@@ -1,12 +1,12 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { isThisYear } from "date-fns/isThisYear";
+import { isSameYear } from "date-fns/isSameYear";
 import { getTotalCount } from "../../domain/outcomes";
 
 const DAYS_PER_WEEK = 7;
 
 /** Formats `instant` as briefly as is unambiguous: "08:15", "Yesterday", "Friday", "5 Jan" or "5 Jan 2026". */
-export function formatRecentDate(instant, { t, formatDate }) {
-  const ageInDays = differenceInCalendarDays(new Date(), instant);
+export function formatRecentDate(instant, { t, formatDate }, currentDate = new Date()) {
+  const ageInDays = differenceInCalendarDays(currentDate, instant);
   if (ageInDays === 0) {
     return formatDate(instant, "time");
   }
@@ -16,7 +16,7 @@ export function formatRecentDate(instant, { t, formatDate }) {
   if (ageInDays > 1 && ageInDays < DAYS_PER_WEEK) {
     return formatDate(instant, "weekday");
   }
-  return formatDate(instant, isThisYear(instant) ? "dayMonth" : "medium");
+  return formatDate(instant, isSameYear(instant, currentDate) ? "dayMonth" : "medium");
 }
 
 export function describePointCount(outcomeCounts, { t }) {

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { getJobRow, refreshJobStatus } from "../../database/jobLifeCycle";
+import { refreshJobStatus } from "../../database/jobLifeCycle";
 import { findNextPendingJobPoint, findResumeJobPoint } from "../../database/jobPoints";
 import { isJobFinished } from "../../domain/jobStatus";
 import { useAppContext } from "../../state/AppContext";
@@ -11,11 +11,6 @@ export function useJobNavigation() {
 
   // A reopened job is in_progress although none of its points is pending.
   const enterSigning = (jobId) => database.write((connection) => refreshJobStatus(connection, jobId));
-
-  const openAction = useAction(async (jobId) => {
-    const job = await database.read((connection) => getJobRow(connection, jobId));
-    navigation.navigate(isJobFinished(job) ? "ReportPreview" : "JobOverview", { jobId });
-  });
 
   const resumeAction = useAction(async (job) => {
     const pendingPoint = await database.read((connection) => findResumeJobPoint(connection, job));
@@ -41,11 +36,11 @@ export function useJobNavigation() {
 
   return {
     /** Opens the report of a finished job, and the overview of any other. */
-    openJob: openAction.run,
-    /** Opens the runner where work on `job` stopped, or signing if no point is pending. */
-    resumeJob: resumeAction.run,
-    /** Replaces the screen with the runner at the next pending point, or with signing if there is none. */
-    continueJob: continueAction.run,
+    openJob: (job) => navigation.navigate(isJobFinished(job) ? "ReportPreview" : "JobOverview", { jobId: job.id }),
+    /** `run(job)` opens the runner where work on `job` stopped, or signing if no point is pending. */
+    resumeAction,
+    /** `run(jobId, afterJobPointId)` replaces the screen with the runner at the next pending point, or with signing. */
+    continueAction,
     openJobPoint: ({ id, jobId, status }) =>
       navigation.navigate(status === "pending" ? "Runner" : "PointResult", { jobId, jobPointId: id }),
   };

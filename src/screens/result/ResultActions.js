@@ -14,7 +14,7 @@ export function ResultActions({ jobPoint, hasPendingPoint }) {
   const navigation = useNavigation();
   const { database } = useAppContext();
   const { confirmAction } = useDialogs();
-  const continueAction = useAction(useJobNavigation().continueJob);
+  const { continueAction } = useJobNavigation();
 
   // A result cannot be reinstated, and Redo is next to the button that is pressed after every point.
   function confirmRedo() {
@@ -26,16 +26,16 @@ export function ResultActions({ jobPoint, hasPendingPoint }) {
     });
   }
 
+  function openRunner() {
+    navigation.replace("Runner", { jobId, jobPointId });
+  }
+
   const redoAction = useAction(async () => {
     if (status !== "done" || (await confirmRedo())) {
       await database.write((connection) => redoJobPoint(connection, jobPointId));
       openRunner();
     }
   });
-
-  function openRunner() {
-    navigation.replace("Runner", { jobId, jobPointId });
-  }
 
   if (status === "pending") {
     return <Button icon="play" label={t("pointResult:actions.measure")} onPress={openRunner} />;

@@ -10,7 +10,7 @@ export function useSkipCurrentPoint(allowLeaving) {
   const { t } = useLocalizer();
   const store = use(RunnerStoreContext);
   const { confirmAction, openDialog } = useDialogs();
-  const { continueJob } = useJobNavigation();
+  const { continueAction } = useJobNavigation();
 
   function confirmEndingRun() {
     return confirmAction({
@@ -39,7 +39,7 @@ export function useSkipCurrentPoint(allowLeaving) {
     // A run can complete the point while the dialog is open. Its result is then shown.
     if (isSkipped && !store.getState().isFinished) {
       allowLeaving();
-      await continueJob(jobPoint.jobId, jobPoint.id);
+      await continueAction.run(jobPoint.jobId, jobPoint.id);
     } else {
       actions.resume();
     }

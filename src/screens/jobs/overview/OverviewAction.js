@@ -12,18 +12,19 @@ const MAX_NAME_LENGTH_IN_LABEL = 24;
 export function OverviewAction({ job, resumePoint }) {
   const { t } = useLocalizer();
   const navigation = useNavigation();
-  const { resumeJob } = useJobNavigation();
+  const { resumeAction } = useJobNavigation();
+  const resumeProps = { isBusy: resumeAction.isRunning, onPress: () => resumeAction.run(job) };
 
   if (isJobFinished(job)) {
     const openReport = () => navigation.navigate("ReportPreview", { jobId: job.id }, { pop: true });
     return <Button icon="document-text" label={t("jobs:overview.openReport")} onPress={openReport} />;
   }
   if (!resumePoint) {
-    return <Button icon="create" label={t("jobs:signOff")} onPress={() => resumeJob(job)} />;
+    return <Button icon="create" label={t("jobs:signOff")} {...resumeProps} />;
   }
   const actionKey = job.status === "draft" ? "start" : "continue";
   const name = getArea(resumePoint)?.name;
   const labelKey = name?.length <= MAX_NAME_LENGTH_IN_LABEL ? `${actionKey}In` : actionKey;
 
-  return <Button icon="play" label={t(`jobs:overview.${labelKey}`, { name })} onPress={() => resumeJob(job)} />;
+  return <Button icon="play" label={t(`jobs:overview.${labelKey}`, { name })} {...resumeProps} />;
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
-import { subscribeToAppState } from "../../state/subscribeToAppState";
+import { subscribeToAppState } from "./subscribeToAppState";
 
-/** Returns the time at which the app last entered the foreground, because Home stays mounted overnight. */
+/** Returns the time at which the app last entered the foreground, because a screen can stay mounted overnight. */
 export function useCurrentDate() {
   const [currentDate, setCurrentDate] = useState(() => new Date());
 
