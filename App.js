@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { createI18n, resolveLocale } from "./src/locales/i18n";
+import { LocalizerProvider } from "./src/locales/useLocalizer";
 import { RootNavigator } from "./src/navigation/RootNavigator";
 import { ErrorBoundary } from "./src/screens/app/ErrorBoundary";
 import { FailureScreen } from "./src/screens/app/FailureScreen";
@@ -65,7 +66,9 @@ export function App({ services, navigationRef }) {
           <I18nextProvider i18n={i18n}>
             <ThemeScope scheme={scheme} className="flex-1 overflow-hidden bg-background">
               <StatusBar style="auto" />
-              <AppContent services={services} i18n={i18n} navigationRef={navigationRef} />
+              <LocalizerProvider>
+                <AppContent services={services} i18n={i18n} navigationRef={navigationRef} />
+              </LocalizerProvider>
             </ThemeScope>
           </I18nextProvider>
         </KeyboardProvider>

@@ -29,6 +29,7 @@ module.exports = {
       backgroundColor: palette.fixed.accentFill,
     },
   },
+  experiments: { reactCompiler: true },
   plugins: [
     "./plugins/withoutReleaseInternet",
     "expo-font",

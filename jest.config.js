@@ -33,8 +33,14 @@ function createPlatformProject(platform) {
       "<rootDir>/src/{components,navigation,screens,sensors,services,state,theme}/**/*.test.js",
       "<rootDir>/test/acceptance/**/*.test.js",
     ],
-    // The preset transforms only .js and .ts files.
-    transform: { "\\.mjs$": MODULE_TRANSFORMER },
+    transform: {
+      // The preset's own transformer leaves out React Compiler, so it would not test the code that a phone runs.
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+      ],
+      "\\.mjs$": MODULE_TRANSFORMER,
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${[...NATIVE_PACKAGES, ...ES_MODULE_PACKAGES].join("|")}))`,
       "/node_modules/react-native-reanimated/plugin/",

@@ -11,18 +11,20 @@ import { buildSearchText, getSearchTerms, matchesSearchTerms } from "../../domai
  * @property {(record: object, localizer: object) => { icon: string, tone: string, subtitle: string }} describeRecord
  */
 
+const NO_RECORDS = [];
+
 /** Holds a search query and returns it with the `records` that match. `records` is undefined while it loads. */
-export function useRecordSearch(records, { getSearchFields }) {
+export function useRecordSearch(records = NO_RECORDS, { getSearchFields }) {
   const [searchQuery, setSearchQuery] = useState("");
   const searchTexts = useMemo(
-    () => records?.map((record) => buildSearchText(getSearchFields(record))),
+    () => records.map((record) => buildSearchText(getSearchFields(record))),
     [records, getSearchFields],
   );
   // The field shows a character before the list is rendered again.
   const appliedQuery = useDeferredValue(searchQuery);
   const matches = useMemo(() => {
     const searchTerms = getSearchTerms(appliedQuery);
-    return records?.filter((_, index) => matchesSearchTerms(searchTexts[index], searchTerms));
+    return records.filter((_, index) => matchesSearchTerms(searchTexts[index], searchTerms));
   }, [records, searchTexts, appliedQuery]);
 
   return { searchQuery, setSearchQuery, appliedQuery, matches };
