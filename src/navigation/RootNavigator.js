@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { DialogProvider } from "../components/dialogs/DialogProvider";
+import { FirstFrameScope } from "../components/layout/FirstFrameScope";
 import { MessageHost } from "../screens/app/MessageHost";
 import { useTheme } from "../theme/ThemeScope";
 import { STACK_ROUTES, TAB_ROUTES } from "./routes";
@@ -15,6 +16,10 @@ const SCREEN_OPTIONS = { headerShown: false };
 
 // From iOS 26 a swipe to the right goes back from anywhere, which competes with signing, photos and the zoomed report.
 const STACK_OPTIONS = { ...SCREEN_OPTIONS, fullScreenGestureEnabled: false };
+
+function renderScreenLayout({ children }) {
+  return <FirstFrameScope>{children}</FirstFrameScope>;
+}
 
 function TabNavigator() {
   return (
@@ -40,7 +45,7 @@ export function RootNavigator({ navigationRef }) {
         <Stack.Navigator screenOptions={STACK_OPTIONS}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {Object.entries(STACK_ROUTES).map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
+            <Stack.Screen key={name} name={name} component={component} layout={renderScreenLayout} />
           ))}
         </Stack.Navigator>
       </DialogProvider>

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../components/AppText";
@@ -7,7 +6,7 @@ import { BottomDock } from "../components/layout/BottomDock";
 import { FloatingPanel } from "../components/layout/FloatingPanel";
 import { TAB_BAR_HEIGHT_PT } from "../components/layout/TabScreen";
 import { Touchable } from "../components/Touchable";
-import { useStableCallback } from "../components/useStableCallback";
+import { useOptimisticSelection } from "../components/useOptimisticSelection";
 import { mergeClasses } from "../utils/mergeClasses";
 
 const TAB_ICONS = {
@@ -18,7 +17,7 @@ const TAB_ICONS = {
   Support: "help-buoy",
 };
 
-const Tab = memo(function Tab({ routeName, isSelected, onSelect }) {
+function Tab({ routeName, isSelected, onSelect }) {
   const { t } = useTranslation();
   const tone = isSelected ? "accent" : "secondary";
 
@@ -41,12 +40,12 @@ const Tab = memo(function Tab({ routeName, isSelected, onSelect }) {
       </AppText>
     </Touchable>
   );
-});
+}
 
 export function TabBar({ state, descriptors, navigation }) {
-  const selectTab = useStableCallback(navigation.navigate);
-  const selectedRoute = state.routes[state.index];
-  if (descriptors[selectedRoute.key].options.isTabBarHidden) {
+  const focusedRoute = state.routes[state.index];
+  const [selectedName, selectTab] = useOptimisticSelection(focusedRoute.name, navigation.navigate);
+  if (descriptors[focusedRoute.key].options.isTabBarHidden) {
     return null;
   }
 
@@ -56,7 +55,12 @@ export function TabBar({ state, descriptors, navigation }) {
         <View style={{ height: TAB_BAR_HEIGHT_PT }}>
           <FloatingPanel role="tablist" className="flex-1 flex-row gap-0 p-1.5">
             {state.routes.map((route) => (
-              <Tab key={route.key} routeName={route.name} isSelected={route === selectedRoute} onSelect={selectTab} />
+              <Tab
+                key={route.key}
+                routeName={route.name}
+                isSelected={route.name === selectedName}
+                onSelect={selectTab}
+              />
             ))}
           </FloatingPanel>
         </View>

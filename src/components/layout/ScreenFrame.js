@@ -8,6 +8,7 @@ import { useTheme } from "../../theme/ThemeScope";
 import { GUTTER_PT } from "../../theme/tokens";
 import { RadialGlow } from "../RadialGlow";
 import { BottomDock, DOCK_MARGIN_PT, useDockBottomMargin } from "./BottomDock";
+import { useIsFirstFrame } from "./FirstFrameScope";
 import { FloatingPanel } from "./FloatingPanel";
 import { useIsShortWindow } from "./useIsShortWindow";
 
@@ -59,18 +60,20 @@ export function ScreenFrame({ header, footer, reservedHeight = 0, children }) {
   const insets = useSafeAreaInsets();
   const bottomMargin = useDockBottomMargin();
   const isShortWindow = useIsShortWindow();
+  const hasContent = !useIsFirstFrame();
+  const hasFooter = hasContent && Boolean(footer);
   const [footerHeight, setFooterHeight] = useState(0);
-  const coveredHeight = footer ? footerHeight : reservedHeight + bottomMargin;
+  const coveredHeight = hasFooter ? footerHeight : reservedHeight + bottomMargin;
 
   return (
     <View className="flex-1 overflow-hidden bg-background">
       <BackgroundGradient />
       <View className="flex-1" style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
         <View className={COLUMN_CLASSES}>{header}</View>
-        <BottomPaddingContext value={coveredHeight + GUTTER_PT}>{children}</BottomPaddingContext>
+        <BottomPaddingContext value={coveredHeight + GUTTER_PT}>{hasContent && children}</BottomPaddingContext>
       </View>
-      {footer || reservedHeight > 0 ? <BottomFade opaqueHeight={bottomMargin} /> : null}
-      {footer ? (
+      {hasFooter || reservedHeight > 0 ? <BottomFade opaqueHeight={bottomMargin} /> : null}
+      {hasFooter ? (
         <KeyboardStickyView
           enabled={!isShortWindow}
           style={FOOTER_STYLE}

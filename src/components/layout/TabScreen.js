@@ -12,7 +12,12 @@ export function TabScreen({ title, overline, headerAction, footer, children }) {
   const isTabBarHidden = Boolean(footer);
 
   useLayoutEffect(() => {
-    navigation.setOptions({ isTabBarHidden });
+    // Each call renders the navigator again, so a screen without a footer makes none.
+    if (!isTabBarHidden) {
+      return undefined;
+    }
+    navigation.setOptions({ isTabBarHidden: true });
+    return () => navigation.setOptions({ isTabBarHidden: false });
   }, [navigation, isTabBarHidden]);
 
   const header = (

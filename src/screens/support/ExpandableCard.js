@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
 import { Card } from "../../components/Card";
 import { EntranceView } from "../../components/EntranceView";
@@ -21,6 +21,7 @@ function Chevron({ isExpanded }) {
 /** A card whose header, a ListRow, shows and hides `children`. */
 export function ExpandableCard({ isInitiallyExpanded = false, children, ...rowProps }) {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const hasContent = useDeferredValue(isExpanded);
 
   return (
     <Card className="gap-0 p-0">
@@ -31,7 +32,7 @@ export function ExpandableCard({ isInitiallyExpanded = false, children, ...rowPr
         onPress={() => setIsExpanded(!isExpanded)}
         {...rowProps}
       />
-      {isExpanded && <EntranceView fromY={-8}>{children}</EntranceView>}
+      {hasContent && <EntranceView fromY={-8}>{children}</EntranceView>}
     </Card>
   );
 }

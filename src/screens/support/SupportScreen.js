@@ -15,8 +15,7 @@ const HelpContent = memo(function HelpContent({ query, onQueryChange }) {
 export function SupportScreen() {
   const { t } = useLocalizer();
   const [query, setQuery] = useState("");
-  // It is null in the first frame, which shows only the title and the search field.
-  const appliedQuery = useDeferredValue(query, null);
+  const appliedQuery = useDeferredValue(query);
 
   return (
     <TabScreen title={t("common:tabs.Support")}>
@@ -24,7 +23,7 @@ export function SupportScreen() {
         <SearchField className="mb-2" label={t("support:search")} value={query} onChangeText={setQuery} />
       </View>
       <ScreenScrollView keyboardDismissMode="on-drag">
-        {appliedQuery !== null && <HelpContent query={appliedQuery} onQueryChange={setQuery} />}
+        <HelpContent query={appliedQuery} onQueryChange={setQuery} />
       </ScreenScrollView>
     </TabScreen>
   );

@@ -1,0 +1,21 @@
+import { startTransition, useOptimistic } from "react";
+import { yieldToEventLoop } from "../utils/cancellation";
+
+/**
+ * Returns `[selectedValue, selectValue]` for a control that shows a new value one frame before `onChange` renders its
+ * content. Use it only for what is displayed: a value that is saved must change before the next tap can read it.
+ */
+export function useOptimisticSelection(value, onChange) {
+  const [selectedValue, setSelectedValue] = useOptimistic(value);
+
+  function selectValue(nextValue) {
+    startTransition(async () => {
+      setSelectedValue(nextValue);
+      // An update of a store or of the navigation state renders synchronously, even inside a transition.
+      await yieldToEventLoop();
+      startTransition(() => onChange(nextValue));
+    });
+  }
+
+  return [selectedValue, selectValue];
+}
