@@ -1,5 +1,3 @@
-import { BlurView } from "expo-blur";
-import { useDeferredValue } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -42,17 +40,15 @@ function DialogHeader({ icon, tone, color, title, message }) {
 }
 
 /**
- * A rounded card over a blurred backdrop that fills its parent. It is a plain view, because iOS cannot present one
- * Modal while it dismisses another. `children` scroll above the fixed `footer`; with `hasList` the card takes the full
- * height and `children` scroll by themselves. Without `onDismiss`, the user must choose one of its actions.
+ * A rounded card in the centre of a DialogLayer. It is a plain view, because iOS cannot present one Modal while it
+ * dismisses another. `children` scroll above the fixed `footer`; with `hasList` the card takes the full height and
+ * `children` scroll by themselves. Without `onDismiss`, the user must choose one of its actions.
  */
 export function Dialog({ onDismiss, hasList = false, footer, children, ...headerProps }) {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   // On a small phone the keyboard leaves no space for both the header and the results of a search.
   const hasHeader = !(hasList && isKeyboardVisible);
-  // The backdrop answers the tap in the first frame; the card, which can hold a whole form, follows.
-  const isCardMounted = useDeferredValue(true, false);
   useHardwareBack(onDismiss);
   useAnnouncement(headerProps.title);
 
@@ -73,7 +69,6 @@ export function Dialog({ onDismiss, hasList = false, footer, children, ...header
       collapsable={false}
       onAccessibilityEscape={() => onDismiss?.()}
     >
-      <BlurView intensity={50} tint="dark" style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView
         behavior="padding"
         automaticOffset
@@ -81,7 +76,7 @@ export function Dialog({ onDismiss, hasList = false, footer, children, ...header
         style={styles.keyboardArea}
       >
         <View
-          className="flex-1 items-center justify-center bg-black/30"
+          className="flex-1 items-center justify-center"
           style={{
             paddingTop: insets.top + 12,
             paddingBottom: insets.bottom + 12,
@@ -96,14 +91,13 @@ export function Dialog({ onDismiss, hasList = false, footer, children, ...header
             className="absolute inset-0"
             onPress={() => onDismiss?.()}
           />
-          {isCardMounted && (
-            <EntranceView fromScale={0.94} style={hasList ? styles.listCard : styles.card}>
-              <View className="shrink grow overflow-hidden rounded-panel border border-white/15 bg-dialog">
-                {hasList ? content : <DialogScrollView>{content}</DialogScrollView>}
-                {footer ? <View className="gap-2.5 p-3.5 pt-3">{footer}</View> : null}
-              </View>
-            </EntranceView>
-          )}
+
+          <EntranceView fromScale={0.94} style={hasList ? styles.listCard : styles.card}>
+            <View className="shrink grow overflow-hidden rounded-panel border border-white/15 bg-dialog">
+              {hasList ? content : <DialogScrollView>{content}</DialogScrollView>}
+              {footer ? <View className="gap-2.5 p-3.5 pt-3">{footer}</View> : null}
+            </View>
+          </EntranceView>
         </View>
       </KeyboardAvoidingView>
     </View>

@@ -1,6 +1,8 @@
 import { createContext, use, useCallback, useRef, useState } from "react";
 import { Keyboard, View } from "react-native";
-import { mergeClasses } from "../../utils/mergeClasses";
+import { yieldToEventLoop } from "../../utils/cancellation";
+import { DialogBackdrop } from "./DialogBackdrop";
+import { DialogLayer } from "./DialogLayer";
 
 const OpenDialogContext = createContext(null);
 
@@ -9,34 +11,25 @@ export function useOpenDialog() {
   return use(OpenDialogContext);
 }
 
-// With `display: none`, iOS would destroy the native views, and a virtualised list would measure rows of height 0.
-function DialogLayer({ isHidden, children }) {
-  return (
-    <View
-      aria-hidden={isHidden}
-      collapsable={false}
-      className={mergeClasses("absolute inset-0", isHidden && "pointer-events-none opacity-0")}
-    >
-      {children}
-    </View>
-  );
-}
-
 /** Shows a stack of dialogs over `children`, and `Overlay` over both. Lower dialogs are hidden but keep their state. */
 export function DialogProvider({ Overlay, children }) {
   const [dialogs, setDialogs] = useState([]);
   const nextDialogId = useRef(0);
 
-  const openDialog = useCallback((Component, props) => {
+  const openDialog = useCallback(async (Component, props) => {
     Keyboard.dismiss();
     const id = nextDialogId.current++;
-    return new Promise((resolve) => {
-      function onClose(result = null) {
-        setDialogs((openDialogs) => openDialogs.filter((dialog) => dialog.id !== id));
-        resolve(result);
-      }
-      setDialogs((openDialogs) => [...openDialogs, { id, element: <Component {...props} onClose={onClose} /> }]);
+    const result = await new Promise((resolve) => {
+      const element = <Component {...props} onClose={resolve} />;
+      setDialogs((openDialogs) => [...openDialogs, { id, element, isClosing: false }]);
     });
+    // The dialog disappears one frame before its result is rendered. The backdrop stays, as another dialog may follow.
+    setDialogs((openDialogs) =>
+      openDialogs.map((dialog) => (dialog.id === id ? { ...dialog, isClosing: true } : dialog)),
+    );
+    await yieldToEventLoop();
+    setDialogs((openDialogs) => openDialogs.filter((dialog) => dialog.id !== id));
+    return result ?? null;
   }, []);
 
   return (
@@ -45,8 +38,9 @@ export function DialogProvider({ Overlay, children }) {
       <View aria-hidden={dialogs.length > 0} collapsable={false} className="flex-1">
         {children}
       </View>
-      {dialogs.map(({ id, element }, index) => (
-        <DialogLayer key={id} isHidden={index < dialogs.length - 1}>
+      {dialogs.length > 0 && <DialogBackdrop />}
+      {dialogs.map(({ id, element, isClosing }, index) => (
+        <DialogLayer key={id} isHidden={isClosing || index < dialogs.length - 1}>
           {element}
         </DialogLayer>
       ))}

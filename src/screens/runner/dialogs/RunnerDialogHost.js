@@ -1,5 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { View } from "react-native";
+import { DialogBackdrop } from "../../../components/dialogs/DialogBackdrop";
+import { DialogLayer } from "../../../components/dialogs/DialogLayer";
 import { ThemeScope } from "../../../theme/ThemeScope";
 import { useRunnerStore } from "../RunnerContext";
 import { useConditionHaptic } from "../useConditionHaptic";
@@ -31,7 +33,8 @@ export function RunnerDialogHost({ scheme, children }) {
       </View>
       {hasDialog && (
         <ThemeScope scheme={scheme} className="absolute inset-0">
-          {prompt ? <PromptDialog prompt={prompt} /> : <InterruptionDialog />}
+          <DialogBackdrop />
+          <DialogLayer>{prompt ? <PromptDialog prompt={prompt} /> : <InterruptionDialog />}</DialogLayer>
         </ThemeScope>
       )}
     </>
