@@ -2,18 +2,32 @@ import { View } from "react-native";
 import { mergeClasses } from "../utils/mergeClasses";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
+import { Spinner } from "./Spinner";
 import { Touchable } from "./Touchable";
 
 /**
  * A title and subtitle between the optional elements `leading` and `trailing`. A `badge` is beside the texts, or
- * below them where both do not fit. With `onPress` the row is a button, by default with a chevron.
+ * below them where both do not fit. With `onPress` the row is a button, by default with a chevron. While `isBusy`, a
+ * spinner replaces `trailing`.
  */
-export function ListRow({ leading, title, subtitle, badge, trailing, maxLineCount = 2, className, ...containerProps }) {
+export function ListRow({
+  leading,
+  title,
+  subtitle,
+  badge,
+  trailing,
+  isBusy = false,
+  maxLineCount = 2,
+  className,
+  ...containerProps
+}) {
   const Container = containerProps.onPress ? Touchable : View;
   const hasChevron = Container === Touchable && trailing === undefined && !badge;
+  const accessory = hasChevron ? <Icon name="chevron-forward" size={18} tone="neutralMark" /> : trailing;
 
   return (
     <Container
+      aria-busy={isBusy || undefined}
       className={mergeClasses("min-h-16 flex-row items-center gap-3 px-3.5 py-2.5", className)}
       {...containerProps}
     >
@@ -33,7 +47,7 @@ export function ListRow({ leading, title, subtitle, badge, trailing, maxLineCoun
         </View>
         {badge}
       </View>
-      {hasChevron ? <Icon name="chevron-forward" size={18} tone="neutralMark" /> : trailing}
+      {isBusy ? <Spinner /> : accessory}
     </Container>
   );
 }

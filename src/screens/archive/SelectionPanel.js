@@ -6,10 +6,12 @@ import { TextButton } from "../../components/TextButton";
 import { useAnnouncement } from "../../components/useAnnouncement";
 import { useHardwareBack } from "../../components/useHardwareBack";
 import { useLocalizer } from "../../locales/useLocalizer";
+import { useAction } from "../../state/useAction";
 
 export function SelectionPanel({ selection, onExport }) {
   const { t } = useLocalizer();
   useHardwareBack(selection.deselectAll, useIsFocused());
+  const { run, isRunning } = useAction(onExport, { isDeferred: true });
   const countText = t("archive:selection.count", {
     selectedCount: selection.jobIds.length,
     matchCount: selection.matchCount,
@@ -24,7 +26,7 @@ export function SelectionPanel({ selection, onExport }) {
         </AppText>
         <TextButton label={t("common:actions.close")} onPress={selection.deselectAll} />
       </View>
-      <Button icon="archive" label={t("archive:selection.export")} onPress={onExport} />
+      <Button icon="archive" label={t("archive:selection.export")} isBusy={isRunning} onPress={run} />
     </View>
   );
 }

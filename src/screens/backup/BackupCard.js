@@ -30,7 +30,7 @@ export function BackupCard({ lastBackupAt, isDisabled }) {
     }
   }
 
-  const backupAction = useAction(backUpData, { errorKey: "backup:errors.writeFailed" });
+  const backupAction = useAction(backUpData, { errorKey: "backup:errors.writeFailed", isDeferred: true });
   const importAction = useAction(importFile, { errorKey: "backup:errors.importFailed" });
 
   return (
@@ -40,6 +40,7 @@ export function BackupCard({ lastBackupAt, isDisabled }) {
         title={t("backup:backUp.title")}
         subtitle={lastBackupAt ? t("backup:backUp.last", { date: formatDate(lastBackupAt) }) : t("backup:backUp.never")}
         disabled={isDisabled}
+        isBusy={backupAction.isRunning && !isDisabled}
         onPress={backupAction.run}
       />
       <ListRow
@@ -47,6 +48,7 @@ export function BackupCard({ lastBackupAt, isDisabled }) {
         title={t("backup:import.title")}
         subtitle={t("backup:import.subtitle")}
         disabled={isDisabled}
+        isBusy={importAction.isRunning && !isDisabled}
         onPress={importAction.run}
       />
     </ListCard>

@@ -38,8 +38,16 @@ function SendDataContent({ scope, subject }) {
   const name = joinParts([subject.reportNumber, subject.title], " ");
   const sendAction = useAction(() => shareBackupFile(appContext, { phase: "send", scope, name }), {
     errorKey: "backup:errors.writeFailed",
+    isDeferred: true,
   });
-  const sendButton = <Button icon="share-outline" label={t("backup:send.action")} onPress={sendAction.run} />;
+  const sendButton = (
+    <Button
+      icon="share-outline"
+      label={t("backup:send.action")}
+      isBusy={sendAction.isRunning}
+      onPress={sendAction.run}
+    />
+  );
 
   return (
     <StackScreen title={t("backup:send.title")} footer={backupPanel ?? sendButton}>

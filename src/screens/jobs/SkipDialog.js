@@ -17,6 +17,11 @@ const COMMON_REASONS = [
   { id: "declined", icon: "hand-left" },
 ];
 
+function ReasonOption({ icon, reason, onSelect }) {
+  const { run, isRunning } = useAction(() => onSelect(reason));
+  return <OptionCard icon={icon} tone="warning" title={reason} className="py-2" isBusy={isRunning} onPress={run} />;
+}
+
 /**
  * Asks for a reason, skips the points of the selected scope and closes with true. Each of `scopes` is
  * `{ label, message, jobPointIds }`. The optional `onBeforeSkip` runs first, and cancels the skip by resolving to false.
@@ -51,14 +56,7 @@ export function SkipDialog({ scopes, onBeforeSkip, onClose }) {
         />
       )}
       {COMMON_REASONS.map(({ id, icon }) => (
-        <OptionCard
-          key={id}
-          icon={icon}
-          tone="warning"
-          title={t(`jobs:skip.reasons.${id}`)}
-          className="py-2"
-          onPress={() => skipAction.run(t(`jobs:skip.reasons.${id}`))}
-        />
+        <ReasonOption key={id} icon={icon} reason={t(`jobs:skip.reasons.${id}`)} onSelect={skipAction.run} />
       ))}
       <OptionCard icon="create" title={t("jobs:skip.otherReason")} className="py-2" onPress={enterReason} />
     </Dialog>

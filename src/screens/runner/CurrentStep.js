@@ -18,7 +18,8 @@ const STEP_VIEWS = {
 
 function getViewName(state) {
   if (acceptsSensor(state) && getInputMode(state) === "sensor") {
-    return isSensorRunOpen(state) ? "sensorRun" : "sensorValue";
+    // While the run is being stored, Start stays on screen with its spinner.
+    return isSensorRunOpen(state) && state.recorderStatus !== "starting" ? "sensorRun" : "sensorValue";
   }
   if (state.step.channels.length === 0) {
     return "answer";

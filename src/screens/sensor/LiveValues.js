@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { useIsNarrowWindow } from "../../components/layout/useIsNarrowWindow";
@@ -31,7 +31,7 @@ function LiveValue({ channel }) {
 export function LiveValues({ channels }) {
   const { t } = useLocalizer();
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleChannels = isExpanded ? channels : channels.slice(0, COLLAPSED_CHANNEL_COUNT);
+  const visibleChannels = useDeferredValue(isExpanded) ? channels : channels.slice(0, COLLAPSED_CHANNEL_COUNT);
 
   return (
     <View>

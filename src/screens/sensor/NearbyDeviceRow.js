@@ -5,6 +5,7 @@ import { ListRow } from "../../components/ListRow";
 import { joinParts } from "../../domain/text";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { useSensorStore } from "../../state/AppContext";
+import { useAction } from "../../state/useAction";
 import { mergeClasses } from "../../utils/mergeClasses";
 import { formatBattery, isBatteryLow } from "./batteryLevel";
 import { DEVICE_KIND_STYLES } from "./sensorAppearance";
@@ -32,6 +33,7 @@ function SignalBars({ signalLevel }) {
 export function NearbyDeviceRow({ device, isNameAmbiguous }) {
   const { t } = useLocalizer();
   const connect = useSensorStore((state) => state.connect);
+  const connectAction = useAction(connect, { isDeferred: true });
   const { id, name, kind, serialNumber, signalLevel, battery } = device;
   const details = [
     t(`sensor:kind.${kind}`),
@@ -61,7 +63,8 @@ export function NearbyDeviceRow({ device, isNameAmbiguous }) {
       subtitle={joinParts(details, "\n")}
       maxLineCount={3}
       trailing={indicators}
-      onPress={() => connect(id)}
+      isBusy={connectAction.isRunning}
+      onPress={() => connectAction.run(id)}
     />
   );
 }

@@ -1,10 +1,12 @@
 import { Button } from "../../components/Button";
 import { HintStrip } from "../../components/HintStrip";
 import { useLocalizer } from "../../locales/useLocalizer";
+import { useAction } from "../../state/useAction";
 import { ReportProgress } from "./ReportProgress";
 
 export function FinishFooter({ finishAction, noticeId, onFinish }) {
   const { t } = useLocalizer();
+  const submitAction = useAction(onFinish, { isDeferred: true });
 
   if (finishAction.isRunning) {
     return <ReportProgress />;
@@ -18,7 +20,8 @@ export function FinishFooter({ finishAction, noticeId, onFinish }) {
         icon={finishAction.hasFailed ? "refresh" : "checkmark"}
         label={t(finishAction.hasFailed ? "signing:retryFinish" : "signing:finish")}
         haptic="capture"
-        onPress={onFinish}
+        isBusy={submitAction.isRunning}
+        onPress={submitAction.run}
       />
     </>
   );

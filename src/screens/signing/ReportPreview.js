@@ -7,6 +7,7 @@ import { useIsShortWindow } from "../../components/layout/useIsShortWindow";
 import { MenuButton } from "../../components/MenuButton";
 import { joinParts } from "../../domain/text";
 import { useLocalizer } from "../../locales/useLocalizer";
+import { useAction } from "../../state/useAction";
 import { regenerateReport } from "../../reports/finishJob";
 import { useAppContext } from "../../state/AppContext";
 import { mergeClasses } from "../../utils/mergeClasses";
@@ -21,11 +22,26 @@ import { useReportTask } from "./useReportTask";
 function SendButtons({ job }) {
   const { t } = useLocalizer();
   const { shareReport, mailReport } = useReportSending(job);
+  const mailAction = useAction(mailReport);
+  const shareAction = useAction(shareReport);
 
   return (
     <View className="flex-row gap-2.5">
-      <Button className="flex-1" variant="tinted" icon="mail" label={t("signing:preview.mail")} onPress={mailReport} />
-      <Button className="flex-1" icon="share-outline" label={t("signing:preview.share")} onPress={shareReport} />
+      <Button
+        className="flex-1"
+        variant="tinted"
+        icon="mail"
+        label={t("signing:preview.mail")}
+        isBusy={mailAction.isRunning}
+        onPress={mailAction.run}
+      />
+      <Button
+        className="flex-1"
+        icon="share-outline"
+        label={t("signing:preview.share")}
+        isBusy={shareAction.isRunning}
+        onPress={shareAction.run}
+      />
     </View>
   );
 }

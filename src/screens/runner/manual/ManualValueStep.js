@@ -14,7 +14,7 @@ import { Keypad } from "./Keypad";
 import { ManualReading } from "./ManualReading";
 
 // A key press re-renders only the components that show the text.
-function omitManualText({ manualText, ...state }) {
+function omitManualText({ manualText, typeAheadText, ...state }) {
   return state;
 }
 

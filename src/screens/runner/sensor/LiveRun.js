@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { useLocalizer } from "../../../locales/useLocalizer";
-import { isSensorRunOpen } from "../../../state/runner/runnerSelectors";
 import { RecordingChart } from "../../result/RecordingChart";
 import { StatisticsRow } from "../../result/StatisticsRow";
 import { LiveReading } from "./LiveReading";
@@ -39,8 +38,7 @@ function RunChart({ step, channel }) {
 }
 
 /** The reading of a timed step, with its chart once it runs. Only its children subscribe to readings and samples. */
-export function LiveRun({ step, bindings }) {
-  const hasStarted = useRunnerStore(isSensorRunOpen);
+export function LiveRun({ step, bindings, hasChart = false }) {
   const { t } = useLocalizer();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const selectedBinding = bindings[selectedIndex];
@@ -60,7 +58,7 @@ export function LiveRun({ step, bindings }) {
           ))}
         </View>
       )}
-      {hasStarted && <RunChart step={step} channel={selectedBinding.channel} />}
+      {hasChart && <RunChart step={step} channel={selectedBinding.channel} />}
     </View>
   );
 }

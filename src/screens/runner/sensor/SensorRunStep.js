@@ -40,7 +40,7 @@ export function SensorRunStep() {
   return (
     <StepLayout accessory={<RunCountdown />} actions={<RunButton />}>
       <RunNotices hasRunDevice={hasRunDevice} />
-      <LiveRun step={step} bindings={runBindings} />
+      <LiveRun step={step} bindings={runBindings} hasChart />
       {/* Other runs show their instruction before Start. */}
       {step.autoStart && <StepText variant="caption" className="py-1 text-center" />}
     </StepLayout>
