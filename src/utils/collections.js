@@ -19,3 +19,7 @@ export function splitIntoChunks(items, chunkSize) {
   }
   return chunks;
 }
+
+export function getIds(items) {
+  return items.map(({ id }) => id);
+}

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useDeferredValue, useRef, useState } from "react";
 import { View } from "react-native";
 import { SearchField } from "../../components/forms/SearchField";
 import { COLUMN_CLASSES } from "../../components/layout/ScreenFrame";
@@ -37,14 +37,16 @@ export function ArchiveScreen() {
   const { t } = useLocalizer();
   const listRef = useRef(null);
   const [filters, setFilters] = useState(NO_FILTERS);
-  const { query, customer, building, dateRange } = filters;
+  const { customer, building, dateRange } = filters;
+  const query = useDeferredValue(filters.query);
   const archiveFilters = { query, customerId: customer?.id, buildingId: building?.id, dateRange };
   const jobsQuery = usePagedDatabaseQuery(listFinishedJobs, archiveFilters);
+  const { fetchNextPage } = jobsQuery;
   const selection = useJobSelection(archiveFilters);
   const footer = useFooter(selection);
   const hasJobs = jobsQuery.data?.length > 0;
   // Placeholder data is the result of the previous filters.
-  const isFiltered = Object.values(filters).some(Boolean) || jobsQuery.isPlaceholderData;
+  const isFiltered = Object.values(archiveFilters).some(Boolean) || jobsQuery.isPlaceholderData;
   // In a short window the filters and a footer together would leave no row visible.
   const areFiltersHidden = useIsShortWindow() && footer !== null;
 
@@ -64,7 +66,7 @@ export function ArchiveScreen() {
           <SearchField
             className="mb-2"
             label={t("archive:search")}
-            value={query}
+            value={filters.query}
             onChangeText={(text) => changeFilters({ query: text })}
           />
           <FilterBar filters={filters} onChange={changeFilters} />
@@ -76,7 +78,7 @@ export function ArchiveScreen() {
             ref={listRef}
             jobs={jobs}
             selection={selection}
-            onEndReached={() => jobsQuery.fetchNextPage({ cancelRefetch: false })}
+            onEndReached={() => fetchNextPage({ cancelRefetch: false })}
             ListEmptyComponent={
               <ArchiveEmptyState isFiltered={isFiltered} onClearFilters={() => changeFilters(NO_FILTERS)} />
             }

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { CancelButton } from "../../components/dialogs/CancelButton";
 import { Dialog } from "../../components/dialogs/Dialog";
@@ -12,14 +12,47 @@ import { ProcedureDetailsDialog } from "./ProcedureDetailsDialog";
 import { ProcedureOption } from "./ProcedureOption";
 import { TradeFilter } from "./TradeFilter";
 
+function ProcedureList({ query, trade, selectedTemplateId, recentTemplateIds, onClearQuery, onSelect, onShowDetails }) {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const groups = searchTemplates({ query, recentTemplateIds }, localizer).filter(({ id }) => !trade || id === trade);
+
+  return (
+    <ScrollView
+      key={trade}
+      className="flex-1"
+      contentContainerClassName="gap-4"
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    >
+      {groups.length === 0 && <NoMatchState query={query} onClear={onClearQuery} />}
+      {groups.map((group) => (
+        <View key={group.id} className="gap-2">
+          <SectionHeader className="px-1" title={t(`procedures:groups.${group.id}`)} />
+          {group.templates.map((template) => (
+            <ProcedureOption
+              key={template.id}
+              template={template}
+              isSelected={template.id === selectedTemplateId}
+              onSelect={() => onSelect(template)}
+              onShowDetails={() => onShowDetails(template)}
+            />
+          ))}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
 /** Closes with the chosen template. */
-export function ProcedurePickerDialog({ selectedTemplateId, recentTemplateIds, onClose }) {
+export function ProcedurePickerDialog({ onClose, ...listProps }) {
   const localizer = useLocalizer();
   const { t } = localizer;
   const { openDialog } = useDialogs();
   const [query, setQuery] = useState("");
   const [trade, setTrade] = useState(null);
-  const groups = searchTemplates({ query, recentTemplateIds }, localizer).filter(({ id }) => !trade || id === trade);
+  const appliedQuery = useDeferredValue(query);
+  const appliedTrade = useDeferredValue(trade);
 
   // A search covers all trades, so that a filter cannot hide its match.
   function changeQuery(text) {
@@ -42,29 +75,14 @@ export function ProcedurePickerDialog({ selectedTemplateId, recentTemplateIds, o
     >
       <SearchField label={t("procedures:picker.search")} value={query} onChangeText={changeQuery} />
       {query === "" && <TradeFilter value={trade} onChange={setTrade} />}
-      <ScrollView
-        key={trade}
-        className="flex-1"
-        contentContainerClassName="gap-4"
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-      >
-        {groups.length === 0 && <NoMatchState query={query} onClear={() => setQuery("")} />}
-        {groups.map((group) => (
-          <View key={group.id} className="gap-2">
-            <SectionHeader className="px-1" title={t(`procedures:groups.${group.id}`)} />
-            {group.templates.map((template) => (
-              <ProcedureOption
-                key={template.id}
-                template={template}
-                isSelected={template.id === selectedTemplateId}
-                onSelect={() => onClose(template)}
-                onShowDetails={() => showDetails(template)}
-              />
-            ))}
-          </View>
-        ))}
-      </ScrollView>
+      <ProcedureList
+        {...listProps}
+        query={appliedQuery}
+        trade={appliedTrade}
+        onClearQuery={() => setQuery("")}
+        onSelect={onClose}
+        onShowDetails={showDetails}
+      />
     </Dialog>
   );
 }

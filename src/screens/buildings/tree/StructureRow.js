@@ -5,6 +5,7 @@ import { Icon } from "../../../components/Icon";
 import { IconButton } from "../../../components/IconButton";
 import { IconTile } from "../../../components/IconTile";
 import { ListRow } from "../../../components/ListRow";
+import { useOptimisticSelection } from "../../../components/useOptimisticSelection";
 import { isPoint } from "../../../domain/structureTree";
 import { useLocalizer } from "../../../locales/useLocalizer";
 import { SHADOWS } from "../../../theme/tokens";
@@ -38,27 +39,27 @@ function PointBody({ row, runAction }) {
   );
 }
 
-function getNodeControl(row, isExpanded) {
-  if (row.descendantCount === 0) {
-    return { icon: "add", actionName: "addItem" };
-  }
-  return isExpanded
-    ? { icon: "chevron-down", actionName: "collapseNode" }
-    : { icon: "chevron-forward", actionName: "expandNode" };
-}
-
 function NodeBody({ row, isExpanded, runAction }) {
   const localizer = useLocalizer();
-  const { icon, actionName } = getNodeControl(row, isExpanded);
+  const [isShownExpanded, setIsExpanded] = useOptimisticSelection(isExpanded, (shouldExpand) =>
+    runAction(shouldExpand ? "expandNode" : "collapseNode", row),
+  );
+  const { icon, ...controlProps } =
+    row.descendantCount === 0
+      ? { icon: "add", onPress: () => runAction("addItem", row) }
+      : {
+          icon: isShownExpanded ? "chevron-down" : "chevron-forward",
+          "aria-expanded": isShownExpanded,
+          onPress: () => setIsExpanded(!isShownExpanded),
+        };
 
   return (
     <>
       <RowBody
         row={row}
-        aria-expanded={row.descendantCount > 0 ? isExpanded : undefined}
         leading={<Icon name={icon} tone="accent" />}
         subtitle={describeNode(row, localizer)}
-        onPress={() => runAction(actionName, row)}
+        {...controlProps}
       />
       <IconButton
         icon="ellipsis-horizontal"

@@ -1,12 +1,9 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { getVisibleRows } from "../../../domain/structureTree";
+import { getIds } from "../../../utils/collections";
 import { useOptimisticOrder } from "./useOptimisticOrder";
 
 const MAX_INITIALLY_EXPANDED_ROW_COUNT = 20;
-
-function getIds(items) {
-  return items.map(({ id }) => id);
-}
 
 /** Returns the rows of `structure` with the state of the collapsible tree. */
 export function useStructureTree(structure, refetch) {
@@ -14,9 +11,7 @@ export function useStructureTree(structure, refetch) {
   const [expandedIds, setExpandedIds] = useState(
     () => new Set(rows.length <= MAX_INITIALLY_EXPANDED_ROW_COUNT ? getIds(rows) : []),
   );
-  // The chevron turns before the rows below it are rendered.
-  const appliedIds = useDeferredValue(expandedIds);
-  const visibleRows = useMemo(() => getVisibleRows(rows, appliedIds), [rows, appliedIds]);
+  const visibleRows = useMemo(() => getVisibleRows(rows, expandedIds), [rows, expandedIds]);
 
   const expandNodes = (nodes) => setExpandedIds((ids) => new Set([...ids, ...getIds(nodes)]));
 

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { useDeferredValue } from "react";
 import { View } from "react-native";
 import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
@@ -41,7 +42,8 @@ function NewJobForm({ defaultValues }) {
   const { t } = useLocalizer();
   const form = useNewJobForm(defaultValues);
   const pointCount = countItemsByKind(form.rows).point;
-  const selectedCount = form.selectedPoints.length;
+  // The checkboxes change before the texts above the list.
+  const selectedCount = useDeferredValue(form.selectedPoints.length);
   const selectionAction =
     selectedCount === pointCount
       ? { label: t("jobs:newJob.deselectAll"), onPress: form.deselectAll }
@@ -75,8 +77,8 @@ function NewJobForm({ defaultValues }) {
         rows={form.rows}
         selectedPoints={form.selectedPoints}
         onToggleBranch={form.toggleSelection}
-        ListHeaderComponent={header}
-        ListEmptyComponent={<QueryView query={form.rowsQuery}>{renderEmptyState}</QueryView>}
+        header={header}
+        emptyState={pointCount === 0 ? <QueryView query={form.rowsQuery}>{renderEmptyState}</QueryView> : null}
       />
     </StackScreen>
   );

@@ -3,6 +3,7 @@ import { IconButton } from "../../../components/IconButton";
 import { IconTile } from "../../../components/IconTile";
 import { ListRow } from "../../../components/ListRow";
 import { SelectionMark } from "../../../components/SelectionMark";
+import { useOptimisticSelection } from "../../../components/useOptimisticSelection";
 import { isPoint } from "../../../domain/structureTree";
 import { useLocalizer } from "../../../locales/useLocalizer";
 import { QUANTITY_STYLES } from "../../../theme/tokens";
@@ -17,8 +18,11 @@ function getCheckedState(selectedCount, pointCount) {
 }
 
 /** A node or point with a checkbox for all points in its subtree. */
-export function SelectionRow({ row, selectedCount, isExpanded, onToggleSelection, onToggleExpansion }) {
+export function SelectionRow({ row, selectedCount, isExpanded, onToggleSelection, onExpandedChange }) {
   const { t } = useLocalizer();
+  const [isShownExpanded, setIsExpanded] = useOptimisticSelection(isExpanded, (shouldExpand) =>
+    onExpandedChange(row.id, shouldExpand),
+  );
   const checkedState = getCheckedState(selectedCount, row.pointCount);
 
   return (
@@ -29,10 +33,10 @@ export function SelectionRow({ row, selectedCount, isExpanded, onToggleSelection
         </View>
       ) : (
         <IconButton
-          icon={isExpanded ? "chevron-down" : "chevron-forward"}
+          icon={isShownExpanded ? "chevron-down" : "chevron-forward"}
           tone="accent"
-          label={t(isExpanded ? "jobs:newJob.collapse" : "jobs:newJob.expand", { name: row.name })}
-          onPress={onToggleExpansion}
+          label={t(isShownExpanded ? "jobs:newJob.collapse" : "jobs:newJob.expand", { name: row.name })}
+          onPress={() => setIsExpanded(!isShownExpanded)}
         />
       )}
       <ListRow
@@ -43,7 +47,7 @@ export function SelectionRow({ row, selectedCount, isExpanded, onToggleSelection
         title={row.name}
         subtitle={isPoint(row) ? null : t("jobs:pointProgress", { doneCount: selectedCount, count: row.pointCount })}
         trailing={<SelectionMark isSelected={checkedState} />}
-        onPress={onToggleSelection}
+        onPress={() => onToggleSelection(row.id)}
       />
     </View>
   );

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { createContext, use, useMemo, useState } from "react";
 import { FormScrollView } from "../../../components/layout/FormScrollView";
 import { ScreenList } from "../../../components/layout/ScreenList";
 import { CardSegment } from "../../../components/ListCard";
@@ -6,8 +6,15 @@ import { getVisibleRows } from "../../../domain/structureTree";
 import { countSelectedPoints } from "./pointSelection";
 import { SelectionRow } from "./SelectionRow";
 
+/** Holds the result of `countSelectedPoints`. As a prop it would render every cell of the list after each tap. */
+const SelectedCountsContext = createContext(null);
+
+function CountedSelectionRow(rowProps) {
+  return <SelectionRow {...rowProps} selectedCount={use(SelectedCountsContext).get(rowProps.row.id) ?? 0} />;
+}
+
 /** The building's tree without its empty nodes, collapsed at first, with a checkbox for each branch. */
-export function SelectionTree({ rows, selectedPoints, onToggleBranch, ...listProps }) {
+export function SelectionTree({ rows, selectedPoints, onToggleBranch, header, emptyState }) {
   const [expandedIds, setExpandedIds] = useState([]);
   const selectedCounts = useMemo(() => countSelectedPoints(selectedPoints), [selectedPoints]);
   const visibleRows = useMemo(
@@ -15,32 +22,34 @@ export function SelectionTree({ rows, selectedPoints, onToggleBranch, ...listPro
     [rows, expandedIds],
   );
 
-  function renderRow({ item: row, index }) {
-    const isExpanded = expandedIds.includes(row.id);
+  function setRowExpanded(rowId, isExpanded) {
+    setExpandedIds((ids) => (isExpanded ? [...ids, rowId] : ids.filter((id) => id !== rowId)));
+  }
 
+  function renderRow({ item: row, index }) {
     return (
       <CardSegment isFirst={index === 0} isLast={index === visibleRows.length - 1}>
-        <SelectionRow
+        <CountedSelectionRow
           row={row}
-          selectedCount={selectedCounts.get(row.id) ?? 0}
-          isExpanded={isExpanded}
-          onToggleSelection={() => onToggleBranch(row.id)}
-          onToggleExpansion={() =>
-            setExpandedIds(isExpanded ? expandedIds.filter((id) => id !== row.id) : [...expandedIds, row.id])
-          }
+          isExpanded={expandedIds.includes(row.id)}
+          onToggleSelection={onToggleBranch}
+          onExpandedChange={setRowExpanded}
         />
       </CardSegment>
     );
   }
 
   return (
-    <ScreenList
-      data={visibleRows}
-      keyExtractor={(row) => row.id}
-      getItemType={(row) => row.kind}
-      renderItem={renderRow}
-      renderScrollComponent={FormScrollView}
-      {...listProps}
-    />
+    <SelectedCountsContext value={selectedCounts}>
+      <ScreenList
+        data={visibleRows}
+        keyExtractor={(row) => row.id}
+        getItemType={(row) => row.kind}
+        renderItem={renderRow}
+        renderScrollComponent={FormScrollView}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+      />
+    </SelectedCountsContext>
   );
 }

@@ -10,7 +10,8 @@ export function getSelectedPoints(rows, excludedIds) {
 export function countSelectedPoints(selectedPoints) {
   const selectedCounts = new Map();
   for (const point of selectedPoints) {
-    for (const { id } of [point, ...point.locationPath]) {
+    selectedCounts.set(point.id, 1);
+    for (const { id } of point.locationPath) {
       selectedCounts.set(id, (selectedCounts.get(id) ?? 0) + 1);
     }
   }

@@ -10,6 +10,7 @@ import { useLocalizer } from "../../../locales/useLocalizer";
 import { useDatabaseMutation } from "../../../state/useAction";
 import { useDatabaseQuery } from "../../../state/useDatabaseQuery";
 import { createOptionalTextSchema } from "../../../utils/formSchemas";
+import { getIds } from "../../../utils/collections";
 import { getSelectedPoints, toggleBranch } from "./pointSelection";
 
 const NO_ROWS = [];
@@ -34,7 +35,6 @@ export function useNewJobForm(defaultValues) {
   const rows = rowsQuery.data ?? NO_ROWS;
   const [excludedIds, setExcludedIds] = useState(() => new Set());
   const selectedPoints = useMemo(() => getSelectedPoints(rows, excludedIds), [rows, excludedIds]);
-  const selectedIds = selectedPoints.map((point) => point.id);
   const allowLeaving = useLeaveGuard(formState.isDirty || excludedIds.size > 0);
 
   const createMutation = useDatabaseMutation(createPlannedJob, {
@@ -45,8 +45,8 @@ export function useNewJobForm(defaultValues) {
   });
 
   const createJob = handleSubmit(async ({ technicianName }) => {
-    if (selectedIds.length > 0) {
-      await createMutation.run({ buildingId, technicianName, pointIds: selectedIds });
+    if (selectedPoints.length > 0) {
+      await createMutation.run({ buildingId, technicianName, pointIds: getIds(selectedPoints) });
     }
   });
 
@@ -56,11 +56,12 @@ export function useNewJobForm(defaultValues) {
     rowsQuery,
     rows,
     selectedPoints,
-    hasSelectionError: formState.isSubmitted && buildingId !== null && rowsQuery.isSuccess && selectedIds.length === 0,
+    hasSelectionError:
+      formState.isSubmitted && buildingId !== null && rowsQuery.isSuccess && selectedPoints.length === 0,
     isCreating: createMutation.isRunning,
-    toggleSelection: (rowId) => setExcludedIds(toggleBranch(rows, rowId, excludedIds)),
+    toggleSelection: (rowId) => setExcludedIds((ids) => toggleBranch(rows, rowId, ids)),
     selectAll: () => setExcludedIds(new Set()),
-    deselectAll: () => setExcludedIds(new Set([...excludedIds, ...selectedIds])),
+    deselectAll: () => setExcludedIds((ids) => new Set([...ids, ...getIds(getSelectedPoints(rows, ids))])),
     createJob,
   };
 }
