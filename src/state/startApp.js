@@ -17,6 +17,8 @@ const QUERY_DEFAULTS = {
   staleTime: Infinity,
   gcTime: 0,
   refetchOnWindowFocus: false,
+  // By default only the fields that have been read cause a render, and a screen's content reads them a frame late.
+  notifyOnChangeProps: ["data", "error", "status", "isPlaceholderData"],
 };
 
 function createQueryClient(database) {
