@@ -43,6 +43,13 @@ module.exports = [
     rules: {
       "import/no-restricted-paths": ["error", { zones: [...layerZones, toolingZone] }],
       "no-restricted-globals": ["error", "window", "document", "navigator", "localStorage", "fetch"],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: 'MemberExpression[object.property.name="formState"]',
+          message: "Destructure formState: `form` keeps its identity, so React Compiler would reuse an outdated value.",
+        },
+      ],
       "no-restricted-properties": [
         "error",
         { property: "toSorted", message: "Hermes lacks Array.prototype.toSorted." },

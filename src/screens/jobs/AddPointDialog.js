@@ -53,6 +53,7 @@ export function AddPointDialog({ jobId, locationPath, templateId, onClose }) {
     defaultValues: { ...getPointFormValues(defaultPoint, localizer), roomName: "" },
     resolver: zodResolver(createPointSchema(localizer).extend(roomShape)),
   });
+  const { isDirty } = form.formState;
   const addMutation = useDatabaseMutation(addPointToJob);
 
   const submitPoint = form.handleSubmit(async ({ roomName, ...values }) => {
@@ -66,7 +67,7 @@ export function AddPointDialog({ jobId, locationPath, templateId, onClose }) {
     <FormDialog
       title={t("jobs:addPoint.title")}
       submitLabel={t("common:actions.add")}
-      isDirty={form.formState.isDirty}
+      isDirty={isDirty}
       isBusy={addMutation.isRunning}
       onSubmit={submitPoint}
       onClose={onClose}

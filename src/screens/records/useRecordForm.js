@@ -13,11 +13,12 @@ import { useDatabaseMutation } from "../../state/useAction";
 /** Runs a FormDefinition. `onSaved` receives the result of `saveValues`; a failed save keeps the input. */
 export function useRecordForm({ schema, saveValues, ...formOptions }, onSaved) {
   const form = useForm({ ...formOptions, resolver: zodResolver(schema) });
+  const { isDirty } = form.formState;
   const saveMutation = useDatabaseMutation(saveValues, { onSuccess: onSaved });
 
   return {
     form,
-    isDirty: form.formState.isDirty,
+    isDirty,
     isSaving: saveMutation.isRunning,
     submitForm: form.handleSubmit((values) => saveMutation.run(values)),
   };

@@ -12,12 +12,13 @@ export function PointDialog({ point = {}, onClose }) {
     defaultValues: getPointFormValues(point, localizer),
     resolver: zodResolver(createPointSchema(localizer)),
   });
+  const { isDirty } = form.formState;
 
   return (
     <FormDialog
       title={localizer.t("buildings:point.title")}
       submitLabel={localizer.t("common:actions.done")}
-      isDirty={form.formState.isDirty}
+      isDirty={isDirty}
       onSubmit={form.handleSubmit((values) => onClose(getPointValues(values)))}
       onClose={onClose}
     >

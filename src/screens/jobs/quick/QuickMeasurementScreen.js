@@ -26,7 +26,8 @@ function QuickMeasurementForm({ recentProcedures }) {
     defaultValues: getQuickJobFormValues(recentProcedures[0], localizer),
     resolver: zodResolver(createQuickJobSchema(localizer)),
   });
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const { isDirty } = form.formState;
+  const allowLeaving = useLeaveGuard(isDirty);
 
   const createMutation = useDatabaseMutation(createQuickJob, {
     onSuccess(routeParams) {
