@@ -19,7 +19,7 @@ import { SensorPill } from "../sensor/SensorPill";
 import { ActionTiles } from "./ActionTiles";
 import { ContinueCard } from "./ContinueCard";
 
-function RecentJobs({ jobs }) {
+function RecentJobs({ jobs, currentDate }) {
   const { t } = useLocalizer();
   const navigation = useNavigation();
   const { openJob } = useJobNavigation();
@@ -32,7 +32,7 @@ function RecentJobs({ jobs }) {
       />
       <ListCard>
         {jobs.map((job) => (
-          <JobRow key={job.id} job={job} onPress={() => openJob(job)} />
+          <JobRow key={job.id} job={job} currentDate={currentDate} onPress={() => openJob(job)} />
         ))}
       </ListCard>
     </>
@@ -80,7 +80,7 @@ export function HomeScreen({ navigation }) {
             <>
               {activeJob && <ContinueCard job={activeJob} resumePoint={resumePoint} />}
               <BackupReminder />
-              {recentJobs.length > 0 && <RecentJobs jobs={recentJobs} />}
+              {recentJobs.length > 0 && <RecentJobs jobs={recentJobs} currentDate={currentDate} />}
               {!hasCustomers && <NoCustomersCard />}
             </>
           )}

@@ -9,6 +9,7 @@ import { QueryView } from "../../components/QueryView";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { listJobs } from "../../database/jobLists";
 import { useLocalizer } from "../../locales/useLocalizer";
+import { useCurrentDate } from "../../state/useCurrentDate";
 import { usePagedDatabaseQuery } from "../../state/useDatabaseQuery";
 import { mergeClasses } from "../../utils/mergeClasses";
 import { JobRow } from "./JobRow";
@@ -19,6 +20,7 @@ const STATUS_FILTERS = ["all", "open", "finished"];
 export function JobListScreen({ navigation }) {
   const { t } = useLocalizer();
   const { openJob } = useJobNavigation();
+  const currentDate = useCurrentDate();
   const [selectedFilter, setSelectedFilter] = useState("all");
   const statusFilter = useDeferredValue(selectedFilter);
   const query = usePagedDatabaseQuery(listJobs, { statusFilter });
@@ -51,7 +53,7 @@ export function JobListScreen({ navigation }) {
             keyExtractor={(job) => job.id}
             renderItem={({ item: job, index }) => (
               <CardSegment isFirst={index === 0} isLast={index === jobs.length - 1}>
-                <JobRow job={job} onPress={() => openJob(job)} />
+                <JobRow job={job} currentDate={currentDate} onPress={() => openJob(job)} />
               </CardSegment>
             )}
             ListEmptyComponent={emptyState}

@@ -2,15 +2,13 @@ import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
 import { joinParts } from "../../domain/text";
 import { useLocalizer } from "../../locales/useLocalizer";
-import { useCurrentDate } from "../../state/useCurrentDate";
 import { QUANTITY_STYLES } from "../../theme/tokens";
 import { describePointCount, formatRecentDate } from "./describeJob";
 import { JobBadge } from "./JobBadge";
 
 /** A list row for a job with its summary. */
-export function JobRow({ job, onPress }) {
+export function JobRow({ job, currentDate, onPress }) {
   const localizer = useLocalizer();
-  const currentDate = useCurrentDate();
   const detail =
     job.mode === "quick" ? (job.location ?? job.customerName) : describePointCount(job.outcomeCounts, localizer);
 

@@ -5,7 +5,7 @@ import { getTotalCount } from "../../domain/outcomes";
 const DAYS_PER_WEEK = 7;
 
 /** Formats `instant` as briefly as is unambiguous: "08:15", "Yesterday", "Friday", "5 Jan" or "5 Jan 2026". */
-export function formatRecentDate(instant, { t, formatDate }, currentDate = new Date()) {
+export function formatRecentDate(instant, { t, formatDate }, currentDate) {
   const ageInDays = differenceInCalendarDays(currentDate, instant);
   if (ageInDays === 0) {
     return formatDate(instant, "time");

@@ -9,9 +9,9 @@ test.each([
   ["2027-01-14T08:00", "14 Jan"],
   ["2026-12-24T08:00", "24 Dec 2026"],
 ])("formats the local time %s as %s on Tuesday, 12 January 2027", (localTime, expectedText) => {
-  jest.setSystemTime(new Date("2027-01-12T09:41"));
+  const currentDate = new Date("2027-01-12T09:41");
 
-  expect(formatRecentDate(localTime, createLocalizer({ locale: "en-GB" }))).toBe(expectedText);
+  expect(formatRecentDate(localTime, createLocalizer({ locale: "en-GB" }), currentDate)).toBe(expectedText);
 });
 
 test("skipped points count toward the progress", () => {

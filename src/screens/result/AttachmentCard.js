@@ -8,6 +8,7 @@ import { MAX_PHOTO_COUNT } from "../../database/photos";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { useAppContext } from "../../state/AppContext";
 import { useAction } from "../../state/useAction";
+import { useCurrentDate } from "../../state/useCurrentDate";
 import { PhotoThumbnail } from "../photos/PhotoThumbnail";
 import { useAddPhoto } from "../photos/useAddPhoto";
 import { useEditNote } from "../photos/useEditNote";
@@ -35,11 +36,11 @@ function PermissionHint() {
 function PhotoSection({ jobPointId, isReadOnly }) {
   const { t } = useLocalizer();
   const navigation = useNavigation();
-  const { addPhoto, photos, isAvailable } = useAddPhoto(jobPointId);
+  const { addPhoto, photos, isAvailable, isAdding } = useAddPhoto(jobPointId);
   const canAdd = !isReadOnly && photos.length < MAX_PHOTO_COUNT;
   const countText = t("photos:count", { photoCount: photos.length, maxCount: MAX_PHOTO_COUNT });
   const rowProps = canAdd
-    ? { title: t("photos:add"), disabled: !isAvailable, onPress: addPhoto }
+    ? { title: t("photos:add"), disabled: !isAvailable, isBusy: isAdding, onPress: addPhoto }
     : { title: t("photos:title") };
 
   return (
@@ -70,7 +71,7 @@ function PhotoSection({ jobPointId, isReadOnly }) {
 
 function NoteRow({ jobPointId, isReadOnly }) {
   const { t } = useLocalizer();
-  const { note, editNote } = useEditNote(jobPointId);
+  const { note, editNote, isOpening } = useEditNote(jobPointId);
 
   return (
     <ListRow
@@ -78,14 +79,14 @@ function NoteRow({ jobPointId, isReadOnly }) {
       title={t("photos:note.title")}
       subtitle={note ?? t(isReadOnly ? "photos:note.none" : "photos:note.add")}
       maxLineCount={UNLIMITED_LINE_COUNT}
-      {...(isReadOnly ? {} : { onPress: editNote })}
+      {...(isReadOnly ? {} : { isBusy: isOpening, onPress: editNote })}
     />
   );
 }
 
 /** The photos and the note of a point, and the sources of its values. */
 export function AttachmentCard({ jobPointId, recordings, isReadOnly }) {
-  const sources = describeSources(recordings, useLocalizer());
+  const sources = describeSources(recordings, useLocalizer(), useCurrentDate());
 
   return (
     <ListCard>

@@ -32,13 +32,13 @@ export function describeCoverage(recording, lastSample, localizer) {
   );
 }
 
-function describeSource(recordings, localizer) {
+function describeSource(recordings, localizer, currentDate) {
   const { t } = localizer;
   const [{ source, device, startedAt }] = recordings;
   const count = recordings.reduce((totalCount, { statistics }) => totalCount + (statistics?.sampleCount ?? 0), 0);
   const usageText = joinParts([
     t(`pointResult:source.${source}Count`, { count }),
-    formatRecentDate(startedAt, localizer),
+    formatRecentDate(startedAt, localizer, currentDate),
   ]);
   if (!device) {
     return { icon: SOURCE_ICONS[source], title: t("pointResult:source.manual"), subtitle: usageText };
@@ -52,7 +52,7 @@ function describeSource(recordings, localizer) {
 }
 
 /** Returns `{ icon, title, subtitle }` for each probe that supplied `recordings`, and for the manual values. */
-export function describeSources(recordings, localizer) {
+export function describeSources(recordings, localizer, currentDate) {
   const groups = groupItems(recordings, ({ device }) => device && `${device.id}/${device.channel?.probeNumber}`);
-  return Array.from(groups.values(), (group) => describeSource(group, localizer));
+  return Array.from(groups.values(), (group) => describeSource(group, localizer, currentDate));
 }
