@@ -60,6 +60,11 @@ export async function pressControl(role, name) {
   await waitUntilSettled();
 }
 
+/** Presses a control and runs no timer, which leaves the screen in its first frame after the tap. */
+export function beginPress(role, name) {
+  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
+}
+
 export function pressButton(name) {
   return pressControl("button", name);
 }

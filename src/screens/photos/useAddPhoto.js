@@ -65,6 +65,6 @@ export function useAddPhoto(jobPointId) {
     }
   }
 
-  const { run } = useAction(addPhoto, { errorKey: "photos:saveFailed" });
-  return { addPhoto: run, photos, isAvailable };
+  const { run, isRunning } = useAction(addPhoto, { errorKey: "photos:saveFailed" });
+  return { addPhoto: run, photos, isAvailable, isAdding: isRunning };
 }

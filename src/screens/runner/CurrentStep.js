@@ -18,7 +18,7 @@ const STEP_VIEWS = {
 
 function getViewName(state) {
   if (acceptsSensor(state) && getInputMode(state) === "sensor") {
-    // While the run is being stored, Start stays on screen with its spinner.
+    // Start stays on screen, with its spinner, until the first write of the run has completed.
     return isSensorRunOpen(state) && state.recorderStatus !== "starting" ? "sensorRun" : "sensorValue";
   }
   if (state.step.channels.length === 0) {

@@ -3,8 +3,8 @@ import { Touchable } from "../../components/Touchable";
 import { mergeClasses } from "../../utils/mergeClasses";
 import { MISSING_VALUE_TEXT } from "./ReadingDisplay";
 
-/** One of several values of a step. Selecting it makes it the large reading. */
-export function ValueTab({ label, valueText, unit, isSelected, ...touchableProps }) {
+/** One of several values of a step. Selecting it makes it the large reading. It has an outline while `isBusy`. */
+export function ValueTab({ label, valueText, unit, isSelected, isBusy = false, ...touchableProps }) {
   return (
     <Touchable
       role="radio"
@@ -12,6 +12,7 @@ export function ValueTab({ label, valueText, unit, isSelected, ...touchableProps
       className={mergeClasses(
         "min-h-12 min-w-[72px] shrink grow justify-center rounded-control border px-2",
         isSelected ? "border-primary bg-primary/15" : "border-transparent bg-primary/10",
+        isBusy && "border-accent",
       )}
       {...touchableProps}
     >

@@ -6,12 +6,12 @@ import { useEditNote } from "../photos/useEditNote";
 import { useRunnerStore } from "./RunnerContext";
 import { useSkipCurrentPoint } from "./useSkipCurrentPoint";
 
-/** Returns the four actions on the point, each `{ icon, label, name, count?, isDimmed?, onPress }`. */
+/** Returns the four actions on the point, each `{ icon, label, name, count?, isDimmed?, isBusy?, onPress }`. */
 export function usePointActions({ allowLeaving, deferResult }) {
   const { t } = useLocalizer();
   const jobPoint = useRunnerStore((state) => state.jobPoint);
-  const { addPhoto, photos, isAvailable } = useAddPhoto(jobPoint.id);
-  const { editNote, note } = useEditNote(jobPoint.id);
+  const { addPhoto, photos, isAvailable, isAdding } = useAddPhoto(jobPoint.id);
+  const { editNote, note, isOpening } = useEditNote(jobPoint.id);
   const skipCurrentPoint = useSkipCurrentPoint(allowLeaving);
   const addPointHere = useAddPointHere();
   const { run } = useAction(deferResult);
@@ -22,9 +22,10 @@ export function usePointActions({ allowLeaving, deferResult }) {
       label: t("runner:actions.addPhoto"),
       count: photos.length,
       isDimmed: !isAvailable,
+      isBusy: isAdding,
       task: addPhoto,
     },
-    { icon: "create", label: t("runner:actions.note"), count: note ? 1 : 0, task: editNote },
+    { icon: "create", label: t("runner:actions.note"), count: note ? 1 : 0, isBusy: isOpening, task: editNote },
     { icon: "play-skip-forward", label: t("runner:actions.skip"), task: skipCurrentPoint },
     {
       icon: "add-circle",

@@ -23,6 +23,7 @@ import { createStepActions } from "./stepActions";
  * @property {object | null} device That of the sensor store.
  * @property {Object<string, string>} deviceChannelIds The user's choices among matching channels.
  * @property {"sensor" | "manual" | null} chosenInputMode
+ * @property {"sensor" | "manual" | null} requestedInputMode A choice that is displayed but not applied yet.
  * @property {object | null} prompt `{ kind, proceed, …details }`: a warning that interrupted an action.
  * @property {boolean} isLowStorageAccepted
  * @property {object | null} recorder The recorder store of a timed step.
@@ -66,6 +67,7 @@ export function createRunnerStore({ services, database, sensorStore, initialStat
     ...initialState,
     ...CLEARED_INPUT_STATE,
     chosenInputMode: null,
+    requestedInputMode: null,
     typeAheadText: null,
     isLowStorageAccepted: false,
   }));

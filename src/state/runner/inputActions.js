@@ -1,5 +1,7 @@
 import { updateSettings } from "../../database/settings";
 import { applyKey } from "../../domain/keypadText";
+import { yieldToEventLoop } from "../../utils/cancellation";
+import { isSensorRunOpen } from "./runnerSelectors";
 import { getChannelChoiceKey } from "./sensorInput";
 
 /** The actions that change the input of a step without changing the attempt. */
@@ -8,6 +10,13 @@ export function createInputActions({ database, getState, setState }) {
     chooseInputMode: (chosenInputMode) => setState({ chosenInputMode }),
     setHasParameterDraft: (hasParameterDraft) => setState({ hasParameterDraft }),
     dismissPrompt: () => setState({ prompt: null }),
+
+    /** Shows the choice one frame before its view is rendered. The step's buttons are disabled in between. */
+    async requestInputMode(requestedInputMode) {
+      setState({ requestedInputMode });
+      await yieldToEventLoop();
+      setState({ requestedInputMode: null, chosenInputMode: requestedInputMode });
+    },
 
     /** Also fixes the input mode, so that a sensor that connects meanwhile does not close the keypad. */
     pressKey(key, decimalSeparator) {
@@ -20,15 +29,18 @@ export function createInputActions({ database, getState, setState }) {
       setState({ manualText, manualError: null, chosenInputMode: "manual" });
     },
 
-    /** The choice applies at once, and is stored for later points. */
-    chooseDeviceChannel(channel, deviceChannelId) {
+    /** The choice applies at once, and is stored for later points. A run keeps the channel with which it started. */
+    async chooseDeviceChannel(channel, deviceChannelId) {
       const state = getState();
+      if (isSensorRunOpen(state)) {
+        return;
+      }
       const deviceChannelIds = {
         ...state.deviceChannelIds,
         [getChannelChoiceKey(state.device, channel)]: deviceChannelId,
       };
       setState({ deviceChannelIds });
-      return database.write((connection) => updateSettings(connection, { deviceChannelIds }), { isSilent: true });
+      await database.write((connection) => updateSettings(connection, { deviceChannelIds }), { isSilent: true });
     },
   };
 }

@@ -2,6 +2,7 @@ import { startAttempt } from "../../database/attempts";
 import { saveCompletedRecording } from "../../database/recordings";
 import { getSensorSource } from "../../recording/sensorSource";
 import { shouldStartAutomatically, startAtPressure, stopEarly } from "./runChecks";
+import { isSensorRunOpen } from "./runnerSelectors";
 import { readStepChannels } from "./sensorInput";
 
 const MIN_FREE_BYTE_COUNT = 50_000_000;
@@ -60,6 +61,9 @@ export function createSensorActions(runner) {
   }
 
   async function startSensorRun() {
+    if (isSensorRunOpen(getState())) {
+      return;
+    }
     const freeByteCount = await services.fileStorage.getFreeByteCount();
     if (freeByteCount < MIN_FREE_BYTE_COUNT && !getState().isLowStorageAccepted) {
       setState({ prompt: { kind: "lowStorage", freeByteCount, proceed: startDespiteLowStorage } });

@@ -3,6 +3,7 @@ import { useShallow } from "zustand/react/shallow";
 import { useLocalizer } from "../../../locales/useLocalizer";
 import { getActiveReading, isRunOpen, listManualReadings } from "../../../state/runner/runnerSelectors";
 import { useAction } from "../../../state/useAction";
+import { useBusyProps } from "../../../state/useBusyProps";
 import { InputModeControl } from "../panel/InputModeControl";
 import { StepButton } from "../panel/StepButton";
 import { StepText } from "../panel/StepText";
@@ -13,9 +14,13 @@ import { ValueTab } from "../ValueTab";
 import { Keypad } from "./Keypad";
 import { ManualReading } from "./ManualReading";
 
-// A key press re-renders only the components that show the text.
-function omitManualText({ manualText, typeAheadText, ...state }) {
+// Only the components that show these fields subscribe to them, so a key press does not re-render the step.
+function omitPendingInput({ manualText, typeAheadText, requestedInputMode, ...state }) {
   return state;
+}
+
+function ReadingTab({ onPress, ...tabProps }) {
+  return <ValueTab {...tabProps} {...useBusyProps(onPress)} />;
 }
 
 function ReadingTabs({ readings, activeIndex }) {
@@ -29,7 +34,7 @@ function ReadingTabs({ readings, activeIndex }) {
       {readings.map(({ index, channel, role, value }) => {
         const valueText = value === null ? "" : formatNumber(value);
         return (
-          <ValueTab
+          <ReadingTab
             key={index}
             label={hasOneChannel ? t(`common:statistic.${role}`) : localizeText(channel.label)}
             valueText={index === activeIndex ? activeText : valueText}
@@ -47,7 +52,7 @@ function ReadingTabs({ readings, activeIndex }) {
 export function ManualValueStep() {
   const { t, locale, decimalSeparator } = useLocalizer();
   const { isVeryShort } = useRunnerLayout();
-  const state = useRunnerStore(useShallow(omitManualText));
+  const state = useRunnerStore(useShallow(omitPendingInput));
   const { pressKey, submitManualValue } = state.actions;
   const reading = getActiveReading(state);
   // A start reading cannot be corrected afterwards, because the end reading is evaluated against it.

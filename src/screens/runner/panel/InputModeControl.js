@@ -1,5 +1,4 @@
 import { SegmentedControl } from "../../../components/SegmentedControl";
-import { useOptimisticSelection } from "../../../components/useOptimisticSelection";
 import { useLocalizer } from "../../../locales/useLocalizer";
 import { acceptsSensor, getInputMode, isRunOpen } from "../../../state/runner/runnerSelectors";
 import { useRunnerActions, useRunnerStore } from "../RunnerContext";
@@ -10,8 +9,8 @@ const INPUT_MODES = ["sensor", "manual"];
 export function InputModeControl() {
   const { t } = useLocalizer();
   const isAvailable = useRunnerStore((state) => acceptsSensor(state) && !isRunOpen(state));
-  const { chooseInputMode } = useRunnerActions();
-  const [inputMode, selectInputMode] = useOptimisticSelection(useRunnerStore(getInputMode), chooseInputMode);
+  const { requestInputMode } = useRunnerActions();
+  const inputMode = useRunnerStore((state) => state.requestedInputMode ?? getInputMode(state));
   const options = INPUT_MODES.map((value) => ({ value, label: t(`runner:inputMode.${value}`) }));
 
   return (
@@ -20,7 +19,7 @@ export function InputModeControl() {
         label={t("runner:inputMode.label")}
         options={options}
         value={inputMode}
-        onChange={selectInputMode}
+        onChange={requestInputMode}
       />
     )
   );

@@ -2,6 +2,7 @@ import { use } from "react";
 import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Icon } from "../../../components/Icon";
+import { Spinner } from "../../../components/Spinner";
 import { Touchable } from "../../../components/Touchable";
 import { mergeClasses } from "../../../utils/mergeClasses";
 import { PointActionsContext } from "../RunnerContext";
@@ -9,17 +10,24 @@ import { PointActionsContext } from "../RunnerContext";
 export function PointActionRow() {
   return (
     <View className="flex-row gap-1.5">
-      {use(PointActionsContext).map(({ icon, label, name, count, isDimmed, onPress }) => (
+      {use(PointActionsContext).map(({ icon, label, name, count, isDimmed, isBusy, onPress }) => (
         <Touchable
           key={icon}
           aria-label={name}
+          aria-busy={isBusy}
           className={mergeClasses(
             "min-h-14 flex-1 items-center justify-center gap-0.5 rounded-control px-0.5 py-1.5",
             isDimmed ? "bg-primary/5" : "bg-primary/10",
           )}
           onPress={onPress}
         >
-          <Icon name={`${icon}-outline`} size={22} tone={isDimmed ? "neutralMark" : "primary"} />
+          <View className="h-6 justify-center">
+            {isBusy ? (
+              <Spinner tone="primary" />
+            ) : (
+              <Icon name={`${icon}-outline`} size={22} tone={isDimmed ? "neutralMark" : "primary"} />
+            )}
+          </View>
           <AppText
             variant="small"
             tone={isDimmed ? "secondary" : "primary"}

@@ -7,7 +7,7 @@ import { useRunnerActions, useRunnerStore } from "../RunnerContext";
 export function PreviousStepButton() {
   const { t } = useLocalizer();
   const isAvailable = useRunnerStore(canGoBack);
-  const { run } = useAction(useRunnerActions().goBack);
+  const { run, isRunning } = useAction(useRunnerActions().goBack);
 
   if (!isAvailable) {
     return null;
@@ -17,6 +17,7 @@ export function PreviousStepButton() {
       icon="arrow-undo-outline"
       label={t("runner:step.previous")}
       className="h-14 w-14 rounded-control bg-primary/10"
+      isBusy={isRunning}
       onPress={run}
     />
   );

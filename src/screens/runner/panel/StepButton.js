@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { Button } from "../../../components/Button";
 import { useAction } from "../../../state/useAction";
+import { useRunnerStore } from "../RunnerContext";
 
 const DOUBLE_TAP_INTERVAL_MS = 350;
 
@@ -11,6 +12,9 @@ const DOUBLE_TAP_INTERVAL_MS = 350;
 export function StepButton({ disabled, onPress, ...buttonProps }) {
   const [isNew, setIsNew] = useState(true);
   const { run, isRunning } = useAction(onPress);
+  const isChangingInputMode = useRunnerStore((state) => state.requestedInputMode !== null);
+  // A prompt or a timer can also start these writes.
+  const isWritingRun = useRunnerStore((state) => ["starting", "saving"].includes(state.recorderStatus));
 
   useEffect(() => {
     const timeoutId = setTimeout(() => setIsNew(false), DOUBLE_TAP_INTERVAL_MS);
@@ -21,8 +25,8 @@ export function StepButton({ disabled, onPress, ...buttonProps }) {
     <Button
       haptic="capture"
       className="flex-1"
-      disabled={disabled || isNew}
-      isBusy={isRunning}
+      disabled={disabled || isNew || isChangingInputMode}
+      isBusy={isRunning || isWritingRun}
       onPress={run}
       {...buttonProps}
     />
