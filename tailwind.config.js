@@ -9,7 +9,6 @@ const schemeColors = Object.fromEntries(
 module.exports = {
   content: ["./App.js", "./src/{components,navigation,screens,theme}/**/*.js", "./dev/{panel,services}/**/*.js"],
   presets: [require("nativewind/preset")],
-  darkMode: "class",
   // On native each weight is its own font family, so `font-bold` selects a family instead of a weight.
   corePlugins: { fontWeight: false, space: false, divideWidth: false },
   theme: {

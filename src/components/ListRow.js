@@ -5,6 +5,15 @@ import { Icon } from "./Icon";
 import { Spinner } from "./Spinner";
 import { Touchable } from "./Touchable";
 
+// With `aria-busy` on the row, which has no label, Android would keep "busy" as its name.
+function RowSpinner() {
+  return (
+    <View aria-busy>
+      <Spinner />
+    </View>
+  );
+}
+
 /**
  * A title and subtitle between the optional elements `leading` and `trailing`. A `badge` is beside the texts, or
  * below them where both do not fit. With `onPress` the row is a button, by default with a chevron. While `isBusy`, a
@@ -27,7 +36,6 @@ export function ListRow({
 
   return (
     <Container
-      aria-busy={isBusy || undefined}
       className={mergeClasses("min-h-16 flex-row items-center gap-3 px-3.5 py-2.5", className)}
       {...containerProps}
     >
@@ -47,7 +55,7 @@ export function ListRow({
         </View>
         {badge}
       </View>
-      {isBusy ? <Spinner /> : accessory}
+      {isBusy ? <RowSpinner /> : accessory}
     </Container>
   );
 }

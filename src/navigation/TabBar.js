@@ -6,7 +6,7 @@ import { BottomDock } from "../components/layout/BottomDock";
 import { FloatingPanel } from "../components/layout/FloatingPanel";
 import { TAB_BAR_HEIGHT_PT } from "../components/layout/TabScreen";
 import { Touchable } from "../components/Touchable";
-import { useOptimisticSelection } from "../components/useOptimisticSelection";
+import { useOptimisticValue } from "../components/useOptimisticValue";
 import { mergeClasses } from "../utils/mergeClasses";
 
 const TAB_ICONS = {
@@ -44,7 +44,12 @@ function Tab({ routeName, isSelected, onSelect }) {
 
 export function TabBar({ state, descriptors, navigation }) {
   const focusedRoute = state.routes[state.index];
-  const [selectedName, selectTab] = useOptimisticSelection(focusedRoute.name, navigation.navigate);
+  const [selectedName, selectTab] = useOptimisticValue(focusedRoute.name, (routeName) => {
+    // Navigating would close a screen that a later tap has opened in the meantime.
+    if (navigation.isFocused()) {
+      navigation.navigate(routeName);
+    }
+  });
   if (descriptors[focusedRoute.key].options.isTabBarHidden) {
     return null;
   }

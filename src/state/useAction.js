@@ -1,11 +1,12 @@
-import { useCallback, useMemo, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { CancellationError, yieldToEventLoop } from "../utils/cancellation";
 import { useAppContext, useMessageStore } from "./AppContext";
 
 /**
  * Wraps an asynchronous user action. `run(...parameters)` ignores calls while one is in progress, shows a failure as a
  * message (`errorKey` for an unexpected one), never rejects, and resolves to whether the action completed.
- * With `isDeferred`, an action that begins with a long render starts one frame later, after its spinner.
+ * With `isDeferred`, an action that begins with a long render starts one frame later, after its spinner, unless the
+ * user has left by then.
  */
 export function useAction(action, { errorKey, isDeferred = false } = {}) {
   const showError = useMessageStore((state) => state.showError);
@@ -14,6 +15,14 @@ export function useAction(action, { errorKey, isDeferred = false } = {}) {
   const isLocked = useRef(false);
   // Most callers use only `run`, and their screens need not re-render before and after each action.
   const isStateObserved = useRef(false);
+  const isMounted = useRef(true);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   // React Compiler skips this hook, because it supports neither `finally` nor a getter.
   const run = useCallback(
@@ -26,6 +35,9 @@ export function useAction(action, { errorKey, isDeferred = false } = {}) {
       try {
         if (isDeferred) {
           await yieldToEventLoop();
+          if (!isMounted.current) {
+            return false;
+          }
         }
         await action(...parameters);
         return true;

@@ -20,16 +20,16 @@ export function DialogProvider({ Overlay, children }) {
     Keyboard.dismiss();
     const id = nextDialogId.current++;
     const result = await new Promise((resolve) => {
-      const element = <Component {...props} onClose={resolve} />;
-      setDialogs((openDialogs) => [...openDialogs, { id, element, isClosing: false }]);
+      function onClose(value = null) {
+        setDialogs((openDialogs) => openDialogs.map((dialog) => (dialog.id === id ? { id, element: null } : dialog)));
+        resolve(value);
+      }
+      setDialogs((openDialogs) => [...openDialogs, { id, element: <Component {...props} onClose={onClose} /> }]);
     });
     // The dialog disappears one frame before its result is rendered. The backdrop stays, as another dialog may follow.
-    setDialogs((openDialogs) =>
-      openDialogs.map((dialog) => (dialog.id === id ? { ...dialog, isClosing: true } : dialog)),
-    );
     await yieldToEventLoop();
     setDialogs((openDialogs) => openDialogs.filter((dialog) => dialog.id !== id));
-    return result ?? null;
+    return result;
   }, []);
 
   return (
@@ -39,8 +39,8 @@ export function DialogProvider({ Overlay, children }) {
         {children}
       </View>
       {dialogs.length > 0 && <DialogBackdrop />}
-      {dialogs.map(({ id, element, isClosing }, index) => (
-        <DialogLayer key={id} isHidden={isClosing || index < dialogs.length - 1}>
+      {dialogs.map(({ id, element }, index) => (
+        <DialogLayer key={id} isHidden={index < dialogs.length - 1}>
           {element}
         </DialogLayer>
       ))}

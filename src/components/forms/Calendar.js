@@ -1,5 +1,5 @@
 import { addMonths } from "date-fns/addMonths";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import DateTimePicker from "react-native-ui-datepicker";
 import fontFamilies from "../../theme/fontFamilies.json";
@@ -34,6 +34,7 @@ export function Calendar({ localizer, initialMonth, ...pickerProps }) {
   const { t, language, formatDate } = localizer;
   const { colors } = useTheme();
   const [month, setMonth] = useState(initialMonth);
+  const pickerMonth = useDeferredValue(month);
 
   const renderStepButton = (labelKey, icon, monthCount) => (
     <IconButton
@@ -59,8 +60,8 @@ export function Calendar({ localizer, initialMonth, ...pickerProps }) {
           hideHeader
           locale={language}
           firstDayOfWeek={1}
-          month={month.getMonth()}
-          year={month.getFullYear()}
+          month={pickerMonth.getMonth()}
+          year={pickerMonth.getFullYear()}
           weekdaysHeight={WEEKDAYS_HEIGHT_PT}
           containerHeight={WEEKDAYS_HEIGHT_PT + MAX_WEEK_COUNT * DAY_SIZE_PT}
           styles={createCalendarStyles(colors)}

@@ -7,7 +7,7 @@ export function FirstFrameScope({ children }) {
   return <FirstFrameContext value={useDeferredValue(false, true)}>{children}</FirstFrameContext>;
 }
 
-/** Returns whether the screen is in its first frame, which shows only its background and header. */
+/** Returns whether the screen is in its first frame, which shows only its header. */
 export function useIsFirstFrame() {
   return use(FirstFrameContext);
 }

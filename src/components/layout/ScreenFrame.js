@@ -67,7 +67,7 @@ export function ScreenFrame({ header, footer, reservedHeight = 0, children }) {
 
   return (
     <View className="flex-1 overflow-hidden bg-background">
-      <BackgroundGradient />
+      {hasContent && <BackgroundGradient />}
       <View className="flex-1" style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
         <View className={COLUMN_CLASSES}>{header}</View>
         <BottomPaddingContext value={coveredHeight + GUTTER_PT}>{hasContent && children}</BottomPaddingContext>

@@ -6,12 +6,12 @@ import { TextButton } from "../../components/TextButton";
 import { useAnnouncement } from "../../components/useAnnouncement";
 import { useHardwareBack } from "../../components/useHardwareBack";
 import { useLocalizer } from "../../locales/useLocalizer";
-import { useAction } from "../../state/useAction";
+import { useBusyProps } from "../../state/useBusyProps";
 
 export function SelectionPanel({ selection, onExport }) {
   const { t } = useLocalizer();
   useHardwareBack(selection.deselectAll, useIsFocused());
-  const { run, isRunning } = useAction(onExport, { isDeferred: true });
+  const exportProps = useBusyProps(onExport, { isDeferred: true });
   const countText = t("archive:selection.count", {
     selectedCount: selection.jobIds.length,
     matchCount: selection.matchCount,
@@ -26,7 +26,7 @@ export function SelectionPanel({ selection, onExport }) {
         </AppText>
         <TextButton label={t("common:actions.close")} onPress={selection.deselectAll} />
       </View>
-      <Button icon="archive" label={t("archive:selection.export")} isBusy={isRunning} onPress={run} />
+      <Button icon="archive" label={t("archive:selection.export")} {...exportProps} />
     </View>
   );
 }

@@ -11,6 +11,7 @@ import { applyLanguageSetting } from "../../state/startApp";
 import { useAction } from "../../state/useAction";
 import { ImportPreviewDialog } from "./ImportPreviewDialog";
 
+/** `isDisabled` is true while the progress panel shows, which then replaces the spinner of a row. */
 export function BackupCard({ lastBackupAt, isDisabled }) {
   const { t, formatDate } = useLocalizer();
   const { i18n } = useTranslation();

@@ -6,7 +6,7 @@ import { ListRow } from "../../components/ListRow";
 import { SectionHeader } from "../../components/SectionHeader";
 import { joinParts } from "../../domain/text";
 import { useLocalizer } from "../../locales/useLocalizer";
-import { useAction } from "../../state/useAction";
+import { useBusyProps } from "../../state/useBusyProps";
 import { RecordHeaderCard } from "../records/RecordHeaderCard";
 import { ContactRow } from "./ContactRow";
 import { getCustomerStyle } from "./customerRecordType";
@@ -19,7 +19,7 @@ function formatAddress({ company, street, postcode, city, country }) {
 export function CustomerDetails({ customer, finishedJobCount, onExport }) {
   const { t } = useLocalizer();
   const navigation = useNavigation();
-  const exportAction = useAction(onExport, { isDeferred: true });
+  const exportProps = useBusyProps(onExport, { isDeferred: true });
   const openEditor = () => navigation.navigate("CustomerEditor", { customerId: customer.id });
 
   return (
@@ -36,8 +36,7 @@ export function CustomerDetails({ customer, finishedJobCount, onExport }) {
             leading={<IconTile icon="archive" />}
             title={t("customers:export.title")}
             subtitle={t("customers:export.detail", { count: finishedJobCount })}
-            isBusy={exportAction.isRunning}
-            onPress={exportAction.run}
+            {...exportProps}
           />
         </ListCard>
       )}

@@ -8,6 +8,7 @@ import { skipJobPoints } from "../../database/jobPointSkipping";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { useAppContext } from "../../state/AppContext";
 import { useAction } from "../../state/useAction";
+import { useBusyProps } from "../../state/useBusyProps";
 import { CancellationError } from "../../utils/cancellation";
 
 const COMMON_REASONS = [
@@ -18,8 +19,8 @@ const COMMON_REASONS = [
 ];
 
 function ReasonOption({ icon, reason, onSelect }) {
-  const { run, isRunning } = useAction(() => onSelect(reason));
-  return <OptionCard icon={icon} tone="warning" title={reason} className="py-2" isBusy={isRunning} onPress={run} />;
+  const busyProps = useBusyProps(() => onSelect(reason));
+  return <OptionCard icon={icon} tone="warning" title={reason} className="py-2" {...busyProps} />;
 }
 
 /**

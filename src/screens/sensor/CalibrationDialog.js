@@ -6,19 +6,13 @@ import { CancelButton } from "../../components/dialogs/CancelButton";
 import { Dialog } from "../../components/dialogs/Dialog";
 import { Calendar } from "../../components/forms/Calendar";
 import { useLocalizer } from "../../locales/useLocalizer";
-import { useSensorStore } from "../../state/AppContext";
-import { useAction } from "../../state/useAction";
 
+/** Closes with `{ isoDate }`, which is null if the user removes the date. */
 export function CalibrationDialog({ calibrationDate, onClose }) {
   const localizer = useLocalizer();
   const { t } = localizer;
   const [today] = useState(() => new Date());
   const selectedDate = calibrationDate ? parseISO(calibrationDate) : undefined;
-  const setCalibrationDate = useSensorStore((state) => state.setCalibrationDate);
-  const saveAction = useAction(async (isoDate) => {
-    await setCalibrationDate(isoDate);
-    onClose();
-  });
 
   const footer = (
     <>
@@ -27,7 +21,7 @@ export function CalibrationDialog({ calibrationDate, onClose }) {
           isCompact
           variant="tinted"
           label={t("sensor:calibration.remove")}
-          onPress={() => saveAction.run(null)}
+          onPress={() => onClose({ isoDate: null })}
         />
       )}
       <CancelButton onPress={onClose} />
@@ -47,7 +41,7 @@ export function CalibrationDialog({ calibrationDate, onClose }) {
         initialMonth={selectedDate ?? today}
         date={selectedDate}
         maxDate={today}
-        onChange={({ date }) => saveAction.run(lightFormat(date, "yyyy-MM-dd"))}
+        onChange={({ date }) => onClose({ isoDate: lightFormat(date, "yyyy-MM-dd") })}
       />
     </Dialog>
   );

@@ -3,11 +3,21 @@ import { IconTile } from "../../components/IconTile";
 import { ListCard } from "../../components/ListCard";
 import { ListRow } from "../../components/ListRow";
 import { useLocalizer } from "../../locales/useLocalizer";
+import { useSensorStore } from "../../state/AppContext";
+import { useAction } from "../../state/useAction";
 import { CalibrationDialog } from "./CalibrationDialog";
 
 export function CalibrationRow({ calibrationDate }) {
   const { t, formatCalendarDate } = useLocalizer();
   const { openDialog } = useDialogs();
+  const saveAction = useAction(useSensorStore((state) => state.setCalibrationDate));
+
+  async function editDate() {
+    const choice = await openDialog(CalibrationDialog, { calibrationDate });
+    if (choice) {
+      await saveAction.run(choice.isoDate);
+    }
+  }
 
   return (
     <ListCard>
@@ -15,7 +25,8 @@ export function CalibrationRow({ calibrationDate }) {
         leading={<IconTile icon="ribbon" />}
         title={t("sensor:calibration.title")}
         subtitle={calibrationDate ? formatCalendarDate(calibrationDate) : t("sensor:calibration.empty")}
-        onPress={() => openDialog(CalibrationDialog, { calibrationDate })}
+        isBusy={saveAction.isRunning}
+        onPress={editDate}
       />
     </ListCard>
   );

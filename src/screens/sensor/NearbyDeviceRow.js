@@ -5,7 +5,7 @@ import { ListRow } from "../../components/ListRow";
 import { joinParts } from "../../domain/text";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { useSensorStore } from "../../state/AppContext";
-import { useAction } from "../../state/useAction";
+import { useBusyProps } from "../../state/useBusyProps";
 import { mergeClasses } from "../../utils/mergeClasses";
 import { formatBattery, isBatteryLow } from "./batteryLevel";
 import { DEVICE_KIND_STYLES } from "./sensorAppearance";
@@ -33,8 +33,8 @@ function SignalBars({ signalLevel }) {
 export function NearbyDeviceRow({ device, isNameAmbiguous }) {
   const { t } = useLocalizer();
   const connect = useSensorStore((state) => state.connect);
-  const connectAction = useAction(connect, { isDeferred: true });
-  const { id, name, kind, serialNumber, signalLevel, battery } = device;
+  const connectProps = useBusyProps(() => connect(device.id), { isDeferred: true });
+  const { name, kind, serialNumber, signalLevel, battery } = device;
   const details = [
     t(`sensor:kind.${kind}`),
     isNameAmbiguous && serialNumber && t("sensor:device.serial", { serialNumber }),
@@ -63,8 +63,7 @@ export function NearbyDeviceRow({ device, isNameAmbiguous }) {
       subtitle={joinParts(details, "\n")}
       maxLineCount={3}
       trailing={indicators}
-      isBusy={connectAction.isRunning}
-      onPress={() => connectAction.run(id)}
+      {...connectProps}
     />
   );
 }

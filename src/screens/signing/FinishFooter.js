@@ -1,14 +1,12 @@
 import { Button } from "../../components/Button";
 import { HintStrip } from "../../components/HintStrip";
 import { useLocalizer } from "../../locales/useLocalizer";
-import { useAction } from "../../state/useAction";
 import { ReportProgress } from "./ReportProgress";
 
 export function FinishFooter({ finishAction, noticeId, onFinish }) {
   const { t } = useLocalizer();
-  const submitAction = useAction(onFinish, { isDeferred: true });
 
-  if (finishAction.isRunning) {
+  if (finishAction.hasProgress) {
     return <ReportProgress />;
   }
   return (
@@ -20,8 +18,8 @@ export function FinishFooter({ finishAction, noticeId, onFinish }) {
         icon={finishAction.hasFailed ? "refresh" : "checkmark"}
         label={t(finishAction.hasFailed ? "signing:retryFinish" : "signing:finish")}
         haptic="capture"
-        isBusy={submitAction.isRunning}
-        onPress={submitAction.run}
+        isBusy={finishAction.isRunning}
+        onPress={onFinish}
       />
     </>
   );

@@ -7,9 +7,9 @@ import { useIsShortWindow } from "../../components/layout/useIsShortWindow";
 import { MenuButton } from "../../components/MenuButton";
 import { joinParts } from "../../domain/text";
 import { useLocalizer } from "../../locales/useLocalizer";
-import { useAction } from "../../state/useAction";
 import { regenerateReport } from "../../reports/finishJob";
 import { useAppContext } from "../../state/AppContext";
+import { useBusyProps } from "../../state/useBusyProps";
 import { mergeClasses } from "../../utils/mergeClasses";
 import { useJobMenu } from "../jobs/useJobMenu";
 import { OutcomeSummary } from "./OutcomeSummary";
@@ -22,26 +22,13 @@ import { useReportTask } from "./useReportTask";
 function SendButtons({ job }) {
   const { t } = useLocalizer();
   const { shareReport, mailReport } = useReportSending(job);
-  const mailAction = useAction(mailReport);
-  const shareAction = useAction(shareReport);
+  const mailProps = useBusyProps(mailReport);
+  const shareProps = useBusyProps(shareReport);
 
   return (
     <View className="flex-row gap-2.5">
-      <Button
-        className="flex-1"
-        variant="tinted"
-        icon="mail"
-        label={t("signing:preview.mail")}
-        isBusy={mailAction.isRunning}
-        onPress={mailAction.run}
-      />
-      <Button
-        className="flex-1"
-        icon="share-outline"
-        label={t("signing:preview.share")}
-        isBusy={shareAction.isRunning}
-        onPress={shareAction.run}
-      />
+      <Button className="flex-1" variant="tinted" icon="mail" label={t("signing:preview.mail")} {...mailProps} />
+      <Button className="flex-1" icon="share-outline" label={t("signing:preview.share")} {...shareProps} />
     </View>
   );
 }
@@ -79,7 +66,9 @@ export function ReportPreview({ job }) {
       title={job.title}
       subtitle={joinParts([job.reportNumber, t("report:revision", { revision: job.revision })])}
       headerAction={<MenuButton disabled={regenerateAction.isRunning} onPress={() => openMenu(menuActions)} />}
-      footer={regenerateAction.isRunning ? <ReportProgress /> : !reportFile.isUnavailable && <SendButtons job={job} />}
+      footer={
+        regenerateAction.hasProgress ? <ReportProgress /> : !reportFile.isUnavailable && <SendButtons job={job} />
+      }
     >
       {hasSummary && (
         <View className={mergeClasses(COLUMN_CLASSES, "pb-3 pt-1")}>

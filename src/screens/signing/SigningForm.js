@@ -45,10 +45,10 @@ export function SigningForm({ job, signatures }) {
       <ScreenScrollView>
         <OutcomeSummary
           outcomeCounts={job.outcomeCounts}
-          action={{ label: t("signing:review"), disabled: finishAction.isRunning, onPress: openOverview }}
+          action={{ label: t("signing:review"), disabled: finishAction.hasProgress, onPress: openOverview }}
         />
         {job.mode === "quick" && !isShortWindow && (
-          <View className={finishAction.isRunning ? "pointer-events-none" : "pointer-events-auto"}>
+          <View className={finishAction.hasProgress ? "pointer-events-none" : "pointer-events-auto"}>
             <QuickJobCard job={job} />
           </View>
         )}
@@ -59,7 +59,7 @@ export function SigningForm({ job, signatures }) {
                 key={role}
                 control={control}
                 role={role}
-                isDisabled={finishAction.isRunning}
+                isDisabled={finishAction.hasProgress}
                 className={isShortWindow && "flex-1"}
               />
             ))}

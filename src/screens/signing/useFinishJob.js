@@ -14,13 +14,13 @@ async function storeTechnicianName(database, drafts) {
   }
 }
 
-/** Returns `{ run, isRunning, hasFailed }`; `run(drafts)` stores the signatures and writes the report. */
+/** Returns `{ run, isRunning, hasProgress, hasFailed }`; `run(drafts)` stores the signatures and writes the report. */
 export function useFinishJob(jobId) {
   const appContext = useAppContext();
   const { chartCaptureStore, messageStore } = appContext.stores;
   const [hasFailed, setHasFailed] = useState(false);
 
-  const { run, isRunning } = useReportTask(async ({ signal, onProgress }, drafts) => {
+  const reportTask = useReportTask(async ({ signal, onProgress }, drafts) => {
     const onChartProgress = (doneCount, totalCount) =>
       onProgress({ stage: "charts", fraction: doneCount / totalCount });
     Keyboard.dismiss();
@@ -39,5 +39,5 @@ export function useFinishJob(jobId) {
     }
   }, "signing:errors.finishFailed");
 
-  return { run, isRunning, hasFailed };
+  return { ...reportTask, hasFailed };
 }

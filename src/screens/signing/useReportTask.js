@@ -1,18 +1,25 @@
 import { useEffect } from "react";
+import { useStore } from "zustand";
 import { useAppContext } from "../../state/AppContext";
 import { useAction } from "../../state/useAction";
 
 /**
  * A `useAction` that runs `task({ signal, onProgress }, ...parameters)` with the progress that ReportProgress shows.
- * Closing the screen cancels the task.
+ * `hasProgress` follows `isRunning` by one frame. Closing the screen cancels the task.
  */
 export function useReportTask(task, errorKey) {
-  const { runTask, cancelTask } = useAppContext().stores.reportStore.getState();
-  const action = useAction((...parameters) => runTask({ fraction: 0 }, (options) => task(options, ...parameters)), {
-    errorKey,
-  });
+  const { reportStore } = useAppContext().stores;
+  const { runTask, cancelTask } = reportStore.getState();
+  const { run, isRunning } = useAction(
+    (...parameters) => runTask({ fraction: 0 }, (options) => task(options, ...parameters)),
+    {
+      errorKey,
+      isDeferred: true,
+    },
+  );
+  const hasProgress = useStore(reportStore, (state) => isRunning && state.progress !== null);
 
-  useEffect(() => (action.isRunning ? cancelTask : undefined), [action.isRunning, cancelTask]);
+  useEffect(() => (isRunning ? cancelTask : undefined), [isRunning, cancelTask]);
 
-  return action;
+  return { run, isRunning, hasProgress };
 }

@@ -1,22 +1,8 @@
 import { useDeferredValue, useState } from "react";
-import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
 import { Card } from "../../components/Card";
 import { EntranceView } from "../../components/EntranceView";
 import { Icon } from "../../components/Icon";
 import { ListRow } from "../../components/ListRow";
-import { SPRING } from "../../theme/tokens";
-
-function Chevron({ isExpanded }) {
-  const style = useAnimatedStyle(() => ({
-    transform: [{ rotate: withSpring(isExpanded ? "180deg" : "0deg", SPRING) }],
-  }));
-
-  return (
-    <Animated.View style={style}>
-      <Icon name="chevron-down" tone="secondary" />
-    </Animated.View>
-  );
-}
 
 /** A card whose header, a ListRow, shows and hides `children`. */
 export function ExpandableCard({ isInitiallyExpanded = false, children, ...rowProps }) {
@@ -28,7 +14,7 @@ export function ExpandableCard({ isInitiallyExpanded = false, children, ...rowPr
       <ListRow
         aria-expanded={isExpanded}
         maxLineCount={3}
-        trailing={<Chevron isExpanded={isExpanded} />}
+        trailing={<Icon name={isExpanded ? "chevron-up" : "chevron-down"} tone="secondary" />}
         onPress={() => setIsExpanded(!isExpanded)}
         {...rowProps}
       />

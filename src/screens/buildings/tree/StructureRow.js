@@ -5,7 +5,7 @@ import { Icon } from "../../../components/Icon";
 import { IconButton } from "../../../components/IconButton";
 import { IconTile } from "../../../components/IconTile";
 import { ListRow } from "../../../components/ListRow";
-import { useOptimisticSelection } from "../../../components/useOptimisticSelection";
+import { useOptimisticValue } from "../../../components/useOptimisticValue";
 import { isPoint } from "../../../domain/structureTree";
 import { useLocalizer } from "../../../locales/useLocalizer";
 import { SHADOWS } from "../../../theme/tokens";
@@ -41,7 +41,7 @@ function PointBody({ row, runAction }) {
 
 function NodeBody({ row, isExpanded, runAction }) {
   const localizer = useLocalizer();
-  const [isShownExpanded, setIsExpanded] = useOptimisticSelection(isExpanded, (shouldExpand) =>
+  const [isShownExpanded, requestExpansion] = useOptimisticValue(isExpanded, (shouldExpand) =>
     runAction(shouldExpand ? "expandNode" : "collapseNode", row),
   );
   const { icon, ...controlProps } =
@@ -50,7 +50,7 @@ function NodeBody({ row, isExpanded, runAction }) {
       : {
           icon: isShownExpanded ? "chevron-down" : "chevron-forward",
           "aria-expanded": isShownExpanded,
-          onPress: () => setIsExpanded(!isShownExpanded),
+          onPress: () => requestExpansion(!isShownExpanded),
         };
 
   return (

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
-import { useDeferredValue } from "react";
+import { useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";

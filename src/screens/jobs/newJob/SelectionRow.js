@@ -3,7 +3,7 @@ import { IconButton } from "../../../components/IconButton";
 import { IconTile } from "../../../components/IconTile";
 import { ListRow } from "../../../components/ListRow";
 import { SelectionMark } from "../../../components/SelectionMark";
-import { useOptimisticSelection } from "../../../components/useOptimisticSelection";
+import { useOptimisticValue } from "../../../components/useOptimisticValue";
 import { isPoint } from "../../../domain/structureTree";
 import { useLocalizer } from "../../../locales/useLocalizer";
 import { QUANTITY_STYLES } from "../../../theme/tokens";
@@ -20,7 +20,7 @@ function getCheckedState(selectedCount, pointCount) {
 /** A node or point with a checkbox for all points in its subtree. */
 export function SelectionRow({ row, selectedCount, isExpanded, onToggleSelection, onExpandedChange }) {
   const { t } = useLocalizer();
-  const [isShownExpanded, setIsExpanded] = useOptimisticSelection(isExpanded, (shouldExpand) =>
+  const [isShownExpanded, requestExpansion] = useOptimisticValue(isExpanded, (shouldExpand) =>
     onExpandedChange(row.id, shouldExpand),
   );
   const checkedState = getCheckedState(selectedCount, row.pointCount);
@@ -36,7 +36,7 @@ export function SelectionRow({ row, selectedCount, isExpanded, onToggleSelection
           icon={isShownExpanded ? "chevron-down" : "chevron-forward"}
           tone="accent"
           label={t(isShownExpanded ? "jobs:newJob.collapse" : "jobs:newJob.expand", { name: row.name })}
-          onPress={() => setIsExpanded(!isShownExpanded)}
+          onPress={() => requestExpansion(!isShownExpanded)}
         />
       )}
       <ListRow

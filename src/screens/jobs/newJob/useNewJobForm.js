@@ -9,8 +9,8 @@ import { listStructureRows } from "../../../database/structure";
 import { useLocalizer } from "../../../locales/useLocalizer";
 import { useDatabaseMutation } from "../../../state/useAction";
 import { useDatabaseQuery } from "../../../state/useDatabaseQuery";
-import { createOptionalTextSchema } from "../../../utils/formSchemas";
 import { getIds } from "../../../utils/collections";
+import { createOptionalTextSchema } from "../../../utils/formSchemas";
 import { getSelectedPoints, toggleBranch } from "./pointSelection";
 
 const NO_ROWS = [];

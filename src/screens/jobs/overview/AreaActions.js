@@ -15,6 +15,7 @@ import { useAddPointHere } from "../useAddPointHere";
 function AreaActionButton({ icon, tone = "accent", label, isBusy = false, onPress }) {
   return (
     <Touchable
+      aria-label={label}
       aria-busy={isBusy}
       className="min-h-16 min-w-[30%] flex-1 items-center justify-center gap-1 rounded-control bg-surface p-1"
       onPress={onPress}

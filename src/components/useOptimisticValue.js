@@ -2,20 +2,20 @@ import { startTransition, useOptimistic } from "react";
 import { yieldToEventLoop } from "../utils/cancellation";
 
 /**
- * Returns `[selectedValue, selectValue]` for a control that shows a new value one frame before `onChange` renders its
+ * Returns `[displayedValue, requestValue]` for a control that shows a new value one frame before `onChange` renders its
  * content. Use it only for what is displayed: a value that is saved must change before the next tap can read it.
  */
-export function useOptimisticSelection(value, onChange) {
-  const [selectedValue, setSelectedValue] = useOptimistic(value);
+export function useOptimisticValue(value, onChange) {
+  const [displayedValue, setDisplayedValue] = useOptimistic(value);
 
-  function selectValue(nextValue) {
+  function requestValue(nextValue) {
     startTransition(async () => {
-      setSelectedValue(nextValue);
+      setDisplayedValue(nextValue);
       // An update of a store or of the navigation state renders synchronously, even inside a transition.
       await yieldToEventLoop();
       startTransition(() => onChange(nextValue));
     });
   }
 
-  return [selectedValue, selectValue];
+  return [displayedValue, requestValue];
 }
