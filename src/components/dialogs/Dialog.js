@@ -49,6 +49,8 @@ export function Dialog({ onDismiss, hasList = false, footer, children, ...header
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   // On a small phone the keyboard leaves no space for both the header and the results of a search.
   const hasHeader = !(hasList && isKeyboardVisible);
+  // A virtualised list can measure its width while the card is scaled, and would then keep narrow rows.
+  const cardProps = hasList ? { fromY: 16, style: styles.listCard } : { fromScale: 0.94, style: styles.card };
   useHardwareBack(onDismiss);
   useAnnouncement(headerProps.title);
 
@@ -92,7 +94,7 @@ export function Dialog({ onDismiss, hasList = false, footer, children, ...header
             onPress={() => onDismiss?.()}
           />
 
-          <EntranceView fromScale={0.94} style={hasList ? styles.listCard : styles.card}>
+          <EntranceView {...cardProps}>
             <View className="shrink grow overflow-hidden rounded-panel border border-white/15 bg-dialog">
               {hasList ? content : <DialogScrollView>{content}</DialogScrollView>}
               {footer ? <View className="gap-2.5 p-3.5 pt-3">{footer}</View> : null}
