@@ -13,7 +13,7 @@ let entries;
 before(async () => {
   const app = await preview.openApp({ locale: "de-DE" });
   await app.loadSampleData("finishedQuickJobs", { jobCount: 2, name: 'Łukasz "Ş"; 2. OG 🔥', values: -5.5 });
-  await app.pressControl("tab", "Archiv");
+  await app.pressTab("Archiv");
   await app.pressButton("Alle auswählen");
   const { path } = await app.downloadFile("Auswahl exportieren");
   entries = await readZip(await readFile(path));

@@ -30,7 +30,7 @@ async function typeIntoField(label, text) {
 }
 
 async function createBuildingWithCustomer() {
-  await app.pressControl("tab", "Buildings");
+  await app.pressTab("Buildings");
   await app.pressButton("New building");
   await typeIntoField("Name", "Lindenallee 14");
   await app.pressButton("Choose a customer");
@@ -101,7 +101,7 @@ async function dragRowByTouch(name, targetName) {
 }
 
 async function openSampleBuilding() {
-  await app.pressControl("tab", "Buildings");
+  await app.pressTab("Buildings");
   await app.pressButton("Lindenallee 14");
   await getHandles().first().waitFor();
 }

@@ -34,6 +34,13 @@ export function createAppDriver(page, locale) {
     await ((await exactMatches.count()) > 0 ? exactMatches.first() : getControl(role, name)).click();
   }
 
+  /** A tab is selected one frame before its screen replaces the previous one. */
+  async function pressTab(name) {
+    const previousTitle = await page.getByRole("heading").first().textContent();
+    await pressControl("tab", name);
+    await page.getByRole("heading").first().filter({ hasNotText: previousTitle }).waitFor();
+  }
+
   /** Presses a button that opens the share sheet, and returns the `{ fileName, path }` of the resulting download. */
   async function downloadFile(buttonName) {
     const [download] = await Promise.all([page.waitForEvent("download"), pressControl("button", buttonName)]);
@@ -56,6 +63,7 @@ export function createAppDriver(page, locale) {
     waitUntilStarted,
     loadSampleData,
     pressControl,
+    pressTab,
     downloadFile,
     pickFile,
     pressButton: (name) => pressControl("button", name),

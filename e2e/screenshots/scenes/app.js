@@ -8,7 +8,7 @@ export async function showStartupFailure(app, captureState) {
 export async function showLoading(app, captureState) {
   await app.waitForText(app.t("home:noCustomers.title"));
   await app.setConditions({ isReadingStalled: true });
-  await app.pressControl("tab", app.t("common:tabs.Customers"));
+  await app.pressTab(app.t("common:tabs.Customers"));
   await app.getControl("progressbar", app.t("common:loading")).waitFor();
   await captureState("app-loading-tab");
 
