@@ -3,13 +3,12 @@ import { View } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import ReorderableList from "react-native-reorderable-list";
 import { useContentBottomPadding } from "../../../components/layout/ScreenFrame";
-import { CardSegment } from "../../../components/ListCard";
 import { useStableCallback } from "../../../components/useStableCallback";
 import { getOrderAfterDrop } from "../../../domain/structureOrder";
 import { GUTTER_PT } from "../../../theme/tokens";
 import { StructureRow } from "./StructureRow";
+import { useDragShadow } from "./useDragShadow";
 
-const CELL_ANIMATIONS = { opacity: 1 };
 const DRAG_THRESHOLD_PT = 4;
 
 // ReorderableList stores each cell's layout under its index, so a cell keeps its index when a node expands.
@@ -21,14 +20,19 @@ function getCellKey(_, index) {
 export function StructureList({ tree, actions, ...listProps }) {
   const { visibleRows, expandedIds, saveOrder } = tree;
   const paddingBottom = useContentBottomPadding();
+  const shadowProps = useDragShadow();
   const runAction = useStableCallback((actionName, ...parameters) => actions[actionName](...parameters));
   // The default gesture also claims horizontal movement, which blocks the iOS swipe-back.
   const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-DRAG_THRESHOLD_PT, DRAG_THRESHOLD_PT]), []);
 
   const renderRow = ({ item, index }) => (
-    <CardSegment isFirst={index === 0} isLast={index === visibleRows.length - 1}>
-      <StructureRow row={item} isExpanded={expandedIds.has(item.id)} runAction={runAction} />
-    </CardSegment>
+    <StructureRow
+      row={item}
+      isFirst={index === 0}
+      isLast={index === visibleRows.length - 1}
+      isExpanded={expandedIds.has(item.id)}
+      runAction={runAction}
+    />
   );
 
   return (
@@ -39,12 +43,13 @@ export function StructureList({ tree, actions, ...listProps }) {
         renderItem={renderRow}
         onReorder={({ from, to }) => saveOrder(visibleRows[from], getOrderAfterDrop(visibleRows, from, to))}
         panGesture={panGesture}
-        cellAnimations={CELL_ANIMATIONS}
-        shouldUpdateActiveItem
+        {...shadowProps}
         autoscrollThresholdOffset={{ end: paddingBottom }}
         contentContainerStyle={{ paddingHorizontal: GUTTER_PT, paddingTop: 4, paddingBottom }}
         initialNumToRender={14}
         windowSize={3}
+        // Without it FlatList renders every cell whenever one of its own props changes.
+        strictMode
         {...listProps}
       />
     </View>

@@ -1,14 +1,13 @@
 import { memo } from "react";
 import { View } from "react-native";
-import { useIsActive } from "react-native-reorderable-list";
 import { Icon } from "../../../components/Icon";
 import { IconButton } from "../../../components/IconButton";
 import { IconTile } from "../../../components/IconTile";
+import { CardSegment } from "../../../components/ListCard";
 import { ListRow } from "../../../components/ListRow";
 import { useOptimisticValue } from "../../../components/useOptimisticValue";
 import { isPoint } from "../../../domain/structureTree";
 import { useLocalizer } from "../../../locales/useLocalizer";
-import { SHADOWS } from "../../../theme/tokens";
 import { getItemStyle } from "../itemStyles";
 import { describeNode, describePoint } from "../structureTexts";
 import { DragHandle } from "./DragHandle";
@@ -73,19 +72,19 @@ function NodeBody({ row, isExpanded, runAction }) {
 }
 
 /** `runAction(actionName, row, ...parameters)` calls one of the `actions` of StructureList. */
-export const StructureRow = memo(function StructureRow({ row, isExpanded, runAction }) {
-  const isDragged = useIsActive();
+export const StructureRow = memo(function StructureRow({ row, isFirst, isLast, isExpanded, runAction }) {
   const Body = isPoint(row) ? PointBody : NodeBody;
 
   return (
-    // Without collapsable={false}, adding the shadow would re-parent the handle and cancel the touch on it.
-    <View collapsable={false} className="flex-row" style={isDragged ? SHADOWS.floating : undefined}>
-      <Body row={row} isExpanded={isExpanded} runAction={runAction} />
-      <DragHandle
-        name={row.name}
-        onPress={() => runAction("openMoveMenu", row)}
-        onShift={(offset) => runAction("shiftItem", row, offset)}
-      />
-    </View>
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <View className="flex-row">
+        <Body row={row} isExpanded={isExpanded} runAction={runAction} />
+        <DragHandle
+          name={row.name}
+          onPress={() => runAction("openMoveMenu", row)}
+          onShift={(offset) => runAction("shiftItem", row, offset)}
+        />
+      </View>
+    </CardSegment>
   );
 });
