@@ -1,5 +1,8 @@
 import { createTranslator } from "./createTranslator.js";
 
+// dev/services/coveredScreens.css keeps a covered screen displayed.
+const UNCOVERED_SELECTOR = ':not([style*="display: none"] *)';
+
 /** The actions with which end-to-end tests, screenshots and benchmarks operate the app in `page`. */
 export function createAppDriver(page, locale) {
   const consoleErrors = [];
@@ -7,7 +10,8 @@ export function createAppDriver(page, locale) {
   page.on("pageerror", (error) => consoleErrors.push(error.stack ?? error.message));
 
   const getControl = (role, name) => page.getByRole(role, { name }).first();
-  const getText = (text) => page.getByText(text).filter({ visible: true }).first();
+  const getText = (text) =>
+    page.getByText(text).and(page.locator(UNCOVERED_SELECTOR)).filter({ visible: true }).first();
   const waitUntilStarted = () => page.getByRole("tablist").waitFor();
 
   /** Calls `environment[objectName][functionName]` of dev/createDevEnvironment.js inside the page. */
