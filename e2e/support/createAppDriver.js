@@ -38,11 +38,10 @@ export function createAppDriver(page, locale) {
     await ((await exactMatches.count()) > 0 ? exactMatches.first() : getControl(role, name)).click();
   }
 
-  /** A tab is selected one frame before its screen replaces the previous one. */
+  /** Presses a tab and waits for the title `name`, because the screen follows the selection by one frame. */
   async function pressTab(name) {
-    const previousTitle = await page.getByRole("heading").first().textContent();
     await pressControl("tab", name);
-    await page.getByRole("heading").first().filter({ hasNotText: previousTitle }).waitFor();
+    await page.getByRole("heading", { name, exact: true }).waitFor();
   }
 
   /** Presses a button that opens the share sheet, and returns the `{ fileName, path }` of the resulting download. */
