@@ -13,14 +13,14 @@ module.exports = {
   locales: { en: "./src/locales/native/en.json", de: "./src/locales/native/de.json" },
   ios: {
     bundleIdentifier: "app.gaugebook",
-    buildNumber: "1",
+    buildNumber: "2",
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: "app.gaugebook",
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW", "android.permission.RECORD_AUDIO"],
     adaptiveIcon: {
