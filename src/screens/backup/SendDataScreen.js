@@ -15,7 +15,7 @@ import { joinParts } from "../../domain/text";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { useAppContext } from "../../state/AppContext";
 import { shareBackupFile } from "../../state/backupActions";
-import { useAction } from "../../state/useAction";
+import { useBusyProps } from "../../state/useBusyProps";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 import { useBackupPanel } from "./useBackupPanel";
 
@@ -36,18 +36,11 @@ function SendDataContent({ scope, subject }) {
   const appContext = useAppContext();
   const backupPanel = useBackupPanel();
   const name = joinParts([subject.reportNumber, subject.title], " ");
-  const sendAction = useAction(() => shareBackupFile(appContext, { phase: "send", scope, name }), {
+  const busyProps = useBusyProps(() => shareBackupFile(appContext, { phase: "send", scope, name }), {
     errorKey: "backup:errors.writeFailed",
     isDeferred: true,
   });
-  const sendButton = (
-    <Button
-      icon="share-outline"
-      label={t("backup:send.action")}
-      isBusy={sendAction.isRunning}
-      onPress={sendAction.run}
-    />
-  );
+  const sendButton = <Button icon="share-outline" label={t("backup:send.action")} {...busyProps} />;
 
   return (
     <StackScreen title={t("backup:send.title")} footer={backupPanel ?? sendButton}>

@@ -3,6 +3,7 @@ import { countPointUsage } from "../../database/structureDeletion";
 import { isPoint } from "../../domain/structureTree";
 import { useLocalizer } from "../../locales/useLocalizer";
 import { useAppContext } from "../../state/AppContext";
+import { getIds } from "../../utils/collections";
 import { DeletionSummary } from "./DeletionSummary";
 
 /** Returns `confirmSubtreeDeletion(subtreeRows)`, which asks whether to delete the first row with its descendants. */
@@ -13,7 +14,7 @@ export function useDeletionConfirmation() {
 
   return async function confirmSubtreeDeletion(subtreeRows) {
     const [{ name }, ...descendants] = subtreeRows;
-    const pointIds = subtreeRows.filter(isPoint).map(({ id }) => id);
+    const pointIds = getIds(subtreeRows.filter(isPoint));
     const usage = await database.read((connection) => countPointUsage(connection, pointIds));
     return confirmDeletion({
       title: t("buildings:delete.title", { name }),

@@ -1,4 +1,5 @@
 import { getSubtreeRows, isPoint } from "../../../domain/structureTree";
+import { getIds } from "../../../utils/collections";
 
 // A selection is stored as the Set of excluded point ids, so that every point is included by default.
 
@@ -20,11 +21,7 @@ export function countSelectedPoints(selectedPoints) {
 
 /** Returns `excludedIds` with the branch of `rowId` excluded if it was fully selected, and otherwise fully selected. */
 export function toggleBranch(rows, rowId, excludedIds) {
-  const branchIds = new Set(
-    getSubtreeRows(rows, rowId)
-      .filter(isPoint)
-      .map((point) => point.id),
-  );
+  const branchIds = new Set(getIds(getSubtreeRows(rows, rowId).filter(isPoint)));
   const otherIds = [...excludedIds].filter((id) => !branchIds.has(id));
   const isFullySelected = otherIds.length === excludedIds.size;
   return new Set(isFullySelected ? [...otherIds, ...branchIds] : otherIds);

@@ -1,13 +1,13 @@
 import { IconButton } from "../../../components/IconButton";
 import { useLocalizer } from "../../../locales/useLocalizer";
 import { canGoBack } from "../../../state/runner/runnerSelectors";
-import { useAction } from "../../../state/useAction";
+import { useBusyProps } from "../../../state/useBusyProps";
 import { useRunnerActions, useRunnerStore } from "../RunnerContext";
 
 export function PreviousStepButton() {
   const { t } = useLocalizer();
   const isAvailable = useRunnerStore(canGoBack);
-  const { run, isRunning } = useAction(useRunnerActions().goBack);
+  const busyProps = useBusyProps(useRunnerActions().goBack);
 
   if (!isAvailable) {
     return null;
@@ -17,8 +17,7 @@ export function PreviousStepButton() {
       icon="arrow-undo-outline"
       label={t("runner:step.previous")}
       className="h-14 w-14 rounded-control bg-primary/10"
-      isBusy={isRunning}
-      onPress={run}
+      {...busyProps}
     />
   );
 }
